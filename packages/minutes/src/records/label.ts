@@ -5,7 +5,8 @@ const PRESIDED_MEETINGS = /本会議|両院協議会/;
 const PRESIDING_TITLE = /^(副|仮|假)?議長(代理)?$/;
 const COMMITTEE_TITLE = /^((副|仮|假)?(小?委員長|[会會]長|主査|座長|[団團]長)(代理)?|理事)$/;
 const TITLE_AFTER_NAME = /(?:副|仮|假)?(?:小?委員長|[会會]長|主査|座長|[団團]長|議長)(?:代理)?$/;
-const LABEL = /^○(\S{1,60})(?:[ \u3000]|(?=\s)|$)/;
+const OTHER_TITLE = /(?:政府(?:委員|[参參]考人)|[国國]務大臣|[説說]明員|[参參]考人|公述人|[証證]人)$/;
+const LABEL = /^○(\S{1,30}（[^）\r\n]{1,16}君）|\S{1,60})(?:[ \u3000]|(?=\s)|$)/;
 
 export interface LabelledText {
   /** Without the `○`; empty when the text has no label. */
@@ -18,21 +19,27 @@ export function splitLabel(text: string): LabelledText {
   return { label: match?.[1] ?? '', body: text.slice(match?.[0].length ?? 0) };
 }
 
+/** Old minutes spell a family name in old kanji (廣川) where the speaker field has new ones (広川). */
+function isFamilyName(written: string, speaker: string): boolean {
+  if (speaker.startsWith(written)) return true;
+  if (written.length >= speaker.length || /[前元]$/.test(written)) return false;
+  const differing = written.split('').filter((char, index) => char !== speaker[index]);
+  return written.length <= 2 || differing.length <= 1;
+}
+
 /** What the label calls the speaker: 委員長, 国務大臣, 委員. Empty for a bare name, as in ○吉川沙織君. */
 export function labelTitle({ text, speaker }: Pick<Remark, 'text' | 'speaker'>): string {
   const label = splitLabel(text).label.replace(/（[続續]）$/, '');
-  const beforeName = /^(.+?)（.+君）$/.exec(label)?.[1];
+  const beforeName = /^(.+?)（.+(?:君|さん)）$/.exec(label)?.[1];
   if (beforeName) return beforeName;
-  if (label.endsWith('君')) return '';
+  if (/(?:君|さん)$/.test(label)) return '';
 
   const plain = label.replace(/（[^）]*）/, '');
+  const ending = TITLE_AFTER_NAME.exec(plain) ?? OTHER_TITLE.exec(plain);
+  if (ending && isFamilyName(plain.slice(0, ending.index), speaker)) return ending[0];
   let shared = 0;
   while (shared < speaker.length && plain[shared] === speaker[shared]) shared++;
-  // Old minutes spell a family name in old kanji (廣川) where the speaker field has new ones (広川).
-  const ending = TITLE_AFTER_NAME.exec(plain);
-  return ending && ending.index <= Math.max(shared, Math.min(speaker.length - 1, 3))
-    ? ending[0]
-    : plain.slice(shared);
+  return plain.slice(shared);
 }
 
 /** The title under which the speaker is chairing, or null. The library's own fields never say. */

@@ -1,0 +1,12 @@
+export { blockIndexAt, piecesOf } from './blocks.ts';
+export type { Block, BlockKind, BlockPiece, Passage } from './blocks.ts';
+export * from './citation.ts';
+export type { Decision, Quotation } from './decisions.ts';
+export * from './find.ts';
+export * from './front-matter.ts';
+export * from './outline.ts';
+export * from './sentences.ts';
+export * from './sides.ts';
+export * from './standing.ts';
+export { turnAt, type Turn } from './turns.ts';
+export * from './typeset.ts';

@@ -1,0 +1,124 @@
+import { isChair, splitLabel } from '../records/label.ts';
+import { isFrontMatter, type Remark } from '../records/remark.ts';
+import { isAnswerer } from './standing.ts';
+
+/** A stretch of the meeting in which one person holds the floor. */
+export interface Turn {
+  /**
+   * `questions`: a member who was answered. `speech`: a member who was not, as in a debate.
+   * `statement`: a minister, sponsor or witness speaking unasked.
+   */
+  kind: 'questions' | 'speech' | 'statement';
+  speaker: string;
+  group: string | null;
+  position: string | null;
+  firstOrder: number;
+  lastOrder: number;
+  /** Remarks and characters in the turn: the answers count, the chair does not. */
+  remarkCount: number;
+  length: number;
+  /** Those who answered, in order of first answer. */
+  answerers: string[];
+}
+
+const QUESTIONS_END =
+  /(?:質疑|質問|発言|發言|討論)(?:は|を|が)[^。]{0,8}(?:終了|終局|終わり|終り)|議題と|説明を(?:聴取|求め)|意見を(?:お述べ|聴取|お伺い)|散[会會]/;
+const NEXT_CALLED =
+  /(?:^|。)\s*(?:次に|続いて|次は)、?[^。]{2,14}(?:君|さん)。|質疑を(?:行います|許します)|これを許します/;
+const REPLY_OPENING =
+  /^[^。]{0,30}(?:。[^。]{0,30})?(?:お答え(?:を)?(?:いたし|申し上げ|し|させて)|御質問(?:ありがとう|をいただき))/;
+const ANSWERERS_IN_A_ROW = 8;
+
+/** Whether the chair's words end the business in hand or someone's questions. */
+export function endsQuestions(remark: Remark): boolean {
+  return isChair(remark) && QUESTIONS_END.test(remark.text);
+}
+
+function passesFloor(remark: Remark): boolean {
+  return (
+    isChair(remark) && (QUESTIONS_END.test(remark.text) || NEXT_CALLED.test(splitLabel(remark.text).body))
+  );
+}
+
+/** Splits remarks in the order spoken wherever some are missing, and leaves out record 0. */
+export function unbrokenRuns(remarks: readonly Remark[]): Remark[][] {
+  const runs: Remark[][] = [];
+  for (const remark of remarks) {
+    if (isFrontMatter(remark)) continue;
+    const run = runs.at(-1);
+    if (run?.at(-1)?.speechOrder === remark.speechOrder - 1) run.push(remark);
+    else runs.push([remark]);
+  }
+  return runs;
+}
+
+function speaksAgain(run: readonly Remark[], from: number, speaker: string): boolean {
+  for (const remark of run.slice(from, from + ANSWERERS_IN_A_ROW)) {
+    if (passesFloor(remark)) return false;
+    if (remark.speaker === speaker && !isChair(remark)) return true;
+  }
+  return false;
+}
+
+function openTurn(remark: Remark, kind: Turn['kind']): Turn {
+  const { speaker, group, position, speechOrder } = remark;
+  const extent = { firstOrder: speechOrder, lastOrder: speechOrder, remarkCount: 0, length: 0 };
+  return { kind, speaker, group, position, ...extent, answerers: [] };
+}
+
+function turnsOfRun(run: readonly Remark[]): Turn[] {
+  const turns: Turn[] = [];
+  const answeringMembers = new Set<string>();
+  let turn: Turn | null = null;
+  let wasFloorPassed = false;
+  // After missing remarks, an answer may belong to a turn whose questioner has not been seen.
+  let isContextKnown = run[0]?.speechOrder === 1;
+
+  for (const [index, remark] of run.entries()) {
+    if (isChair(remark)) {
+      wasFloorPassed ||= passesFloor(remark);
+      if (endsQuestions(remark)) [turn, isContextKnown] = [null, true];
+      continue;
+    }
+    const { speaker } = remark;
+    const { body } = splitLabel(remark.text);
+    const comesToAnswer = isAnswerer(remark);
+    if (comesToAnswer && !turn && !isContextKnown) continue;
+
+    if (turn?.speaker !== speaker) {
+      // A bill's sponsors who sit on the committee are labelled like any other member.
+      const isAnswer: boolean =
+        turn !== null &&
+        turn.kind !== 'statement' &&
+        (comesToAnswer ||
+          (!wasFloorPassed &&
+            (answeringMembers.has(speaker) ||
+              REPLY_OPENING.test(body) ||
+              speaksAgain(run, index + 1, turn.speaker))));
+      if (turn && isAnswer) {
+        turn.kind = 'questions';
+        if (!turn.answerers.includes(speaker)) turn.answerers.push(speaker);
+        if (!comesToAnswer && REPLY_OPENING.test(body)) answeringMembers.add(speaker);
+      } else {
+        turn = openTurn(remark, comesToAnswer ? 'statement' : 'speech');
+        turns.push(turn);
+      }
+    }
+    turn.lastOrder = remark.speechOrder;
+    turn.remarkCount += 1;
+    turn.length += body.length;
+    wasFloorPassed = false;
+  }
+  return turns;
+}
+
+/** The turns among remarks in the order spoken. No turn reaches across missing remarks. */
+export function turnsOf(remarks: readonly Remark[]): Turn[] {
+  return unbrokenRuns(remarks).flatMap(turnsOfRun);
+}
+
+/** The turn that a remark is in. The chair's call just before a turn counts as part of it. */
+export function turnAt(turns: readonly Turn[], speechOrder: number): Turn | null {
+  const turn = turns.find(({ lastOrder }) => lastOrder >= speechOrder);
+  return turn && turn.firstOrder - 1 <= speechOrder ? turn : null;
+}
