@@ -31,7 +31,10 @@ export type Language = z.infer<typeof languageSchema>;
 
 /** `PUT /device`. It registers an install; the other routes answer 404 to one they do not know. */
 export const deviceBodySchema = z.object({
-  pushToken: z.string().min(1).max(4096).nullable(),
+  pushToken: z
+    .string()
+    .regex(/^[ -~]{1,4096}$/, 'Must be 1 to 4,096 printable ASCII characters.')
+    .nullable(),
   permission: permissionSchema,
   platform: z.enum(['ios', 'android', 'web']),
   language: languageSchema,

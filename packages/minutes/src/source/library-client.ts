@@ -47,7 +47,7 @@ function toSearchParams(query: RemarkQuery & PageRange): string {
   return new URLSearchParams(given.map(([name, value]) => [name, String(value)])).toString();
 }
 
-function retryAfterMs(header: string | null): number {
+export function retryAfterMs(header: string | null): number {
   if (!header) return 0;
   return (/^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now()) || 0;
 }

@@ -1,0 +1,84 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { failedWith, type RemarkQuery, type RequestOptions } from '@parliament/minutes';
+import { arrivalsSince, batchNames, hitsInMeetings, type Census } from '@parliament/minutes/following';
+import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
+import uniqBy from 'lodash/uniqBy.js';
+import type { Context } from '../context.ts';
+import { updateChecker } from './state.ts';
+import { recordHits, type Hit, type Watch } from './watches.ts';
+
+type Search = (query: RemarkQuery) => Promise<(Hit & { speaker: string })[]>;
+type Save = (watch: Watch, hits: Hit[]) => Promise<void>;
+
+/** Null if the source refuses the conditions, so that one bad term fails alone. */
+function unlessRefused<T>(answer: Promise<T>): Promise<T | null> {
+  return answer.catch((error: unknown) => (failedWith(error, 'refused') ? null : Promise.reject(error)));
+}
+
+async function searchKeywords(watches: Watch[], search: Search, save: Save): Promise<void> {
+  const searchOnce = memoize((words: string) => unlessRefused(search({ words })));
+  for (const watch of watches) {
+    const answers = [];
+    for (const wording of watch.wordings) answers.push(await searchOnce(wording));
+    const found = answers.filter((answer) => answer !== null);
+    if (found.length === answers.length) await save(watch, uniqBy(found.flat(), 'speechId'));
+  }
+}
+
+async function searchSpeakers(watches: Watch[], search: Search, save: Save): Promise<void> {
+  const byName = new Map(watches.map((watch) => [watch.wordings[0] ?? '', watch]));
+  const batches = batchNames([...byName.keys()]);
+  for (const speakers of batches) {
+    const hits = await unlessRefused(search({ speakers }));
+    if (!hits) {
+      // Halved until the name that is refused stands alone.
+      const half = Math.floor(speakers.length / 2);
+      if (half > 0) batches.push(speakers.slice(0, half), speakers.slice(half));
+      continue;
+    }
+    for (const name of speakers) {
+      const watch = byName.get(name);
+      if (watch)
+        await save(
+          watch,
+          hits.filter(({ speaker }) => speaker === name),
+        );
+    }
+  }
+}
+
+/** Counts each watch's hits in the meetings that it has not seen. Those furthest behind go first. */
+export async function searchWatches(
+  { db, source }: Context,
+  watches: Watch[],
+  census: Census,
+  options: RequestOptions,
+): Promise<void> {
+  // Integer keys are listed in rising order.
+  const groups = Object.entries(groupBy(watches, 'edition'))
+    .map(([edition, members]) => ({ members, arrivals: arrivalsSince(census, Number(edition)) }))
+    .filter(({ arrivals }) => arrivals.length > 0);
+  let behind = groups.reduce((sum, { members }) => sum + members.length, 0);
+  await updateChecker(db, { watches_behind: behind });
+
+  const save: Save = async (watch, hits) => {
+    await recordHits(db, watch, hits, census.edition);
+    await updateChecker(db, { watches_behind: --behind });
+    await letRequestsIn();
+  };
+  for (const { members, arrivals } of groups) {
+    const search: Search = async (query) =>
+      (await hitsInMeetings(source, query, arrivals, options)).map(
+        ({ speechId, date, speaker, issueId }) => ({
+          speechId,
+          date,
+          speaker,
+          edition: census.meetings[issueId]?.edition ?? census.edition,
+        }),
+      );
+    const { speaker = [], keyword = [] } = groupBy(members, 'kind');
+    await searchSpeakers(speaker, search, save);
+    await searchKeywords(keyword, search, save);
+  }
+}
