@@ -1,0 +1,3 @@
+import { ARGUMENTS, MOBILE, run } from './lib/commands.ts';
+
+run('expo', ['start', ...ARGUMENTS], { cwd: MOBILE });
