@@ -4,8 +4,8 @@ import { FIRST_SITTING_DAY } from '../records/calendar.ts';
 import { FRONT_MATTER_SPEAKER, type Remark } from '../records/remark.ts';
 import { SourceError, type RemarkPage } from './source.ts';
 
-const BUSY = '19001';
-const START_OUT_OF_RANGE = '19004';
+const BUSY = '(19001)';
+const START_OUT_OF_RANGE = '(19004)';
 
 const optionalText = z.string().nullish();
 const meetingFields = z.object({
@@ -36,7 +36,7 @@ const answerSchema = z.object({
 });
 const refusalSchema = z.object({ message: z.string(), details: z.array(z.string()).default([]) });
 
-function toRemark(record: z.infer<typeof speechRecord>): Remark {
+function toRemark(record: z.infer<typeof speechRecord>, date: string): Remark {
   const remark: Remark = {
     speechId: record.speechID,
     issueId: record.issueID,
@@ -51,29 +51,47 @@ function toRemark(record: z.infer<typeof speechRecord>): Remark {
     house: record.nameOfHouse,
     meetingName: record.nameOfMeeting,
     issue: record.issue ?? '',
-    date: record.date ?? FIRST_SITTING_DAY,
+    date,
   };
   remark.role ??= chairTitle(remark);
   return remark;
 }
 
-function toError(body: unknown): SourceError {
-  const refusal = refusalSchema.safeParse(body).data;
-  const message = refusal ? [refusal.message, ...refusal.details].join(' ') : '';
-  const codes: string[] = message.match(/19\d{3}/g) ?? [];
-  if (codes.includes(START_OUT_OF_RANGE)) return new SourceError('out-of-range', message);
-  if (codes.length > 0 && !codes.includes(BUSY)) return new SourceError('refused', message);
-  return new SourceError('unavailable', message || 'The answer is not a list of records.');
+interface HttpOutcome {
+  status: number;
+  retryAfterMs: number;
 }
 
-/** Reads the JSON of any of the library's endpoints. The body decides, since errors can come with 200. */
-export function parseLibraryAnswer(body: unknown): RemarkPage {
+function toError(body: unknown, { status, retryAfterMs }: HttpOutcome): SourceError {
+  const refusal = refusalSchema.safeParse(body).data;
+  const message = refusal
+    ? [refusal.message, ...refusal.details].join(' ')
+    : `The library answered ${status} with no list of records.`;
+  const codes: string[] = message.match(/\(19\d{3}\)/g) ?? [];
+  if (codes.includes(START_OUT_OF_RANGE)) return new SourceError('out-of-range', message);
+  const isRefused = (status === 400 || codes.length > 0) && !codes.includes(BUSY);
+  return isRefused
+    ? new SourceError('refused', message)
+    : new SourceError('unavailable', message, retryAfterMs);
+}
+
+/** Reads the JSON of any of the library's endpoints. Errors can come with status 200. */
+export function parseLibraryAnswer(
+  body: unknown,
+  http: HttpOutcome = { status: 200, retryAfterMs: 0 },
+): RemarkPage {
   const answer = answerSchema.safeParse(body).data;
-  if (!answer) throw toError(body);
+  if (!answer || http.status >= 400) throw toError(body, http);
   const nested = answer.meetingRecord.flatMap((meeting) =>
     meeting.speechRecord.map((speech) => ({ ...meeting, ...speech })),
   );
-  const remarks = [...answer.speechRecord, ...nested].map(toRemark);
+  const records = [...answer.speechRecord, ...nested];
+  // Paging follows the dates, so a record without one takes its neighbour's.
+  let nearbyDate = records.find(({ date }) => date)?.date ?? FIRST_SITTING_DAY;
+  const remarks = records.map((record) => {
+    nearbyDate = record.date ?? nearbyDate;
+    return toRemark(record, nearbyDate);
+  });
   if (answer.numberOfRecords > 0 && remarks.length === 0) {
     throw new SourceError('unavailable', 'The answer counts records but holds none.');
   }

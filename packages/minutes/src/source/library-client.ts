@@ -1,3 +1,4 @@
+import attempt from 'lodash/attempt.js';
 import { FRONT_MATTER_SPEAKER } from '../records/remark.ts';
 import { parseLibraryAnswer } from './library-answer.ts';
 import { createRequestQueue, type QueueOptions } from './request-queue.ts';
@@ -59,12 +60,9 @@ async function fetchPage(send: typeof fetch, url: string): Promise<RemarkPage> {
   try {
     // No custom headers: the library is not known to answer a browser's preflight.
     const response = await send(url, { signal: timeout.signal });
-    const body = await response.text();
-    if (!response.ok && response.status !== 400) {
-      const wait = retryAfterMs(response.headers.get('retry-after'));
-      throw new SourceError('unavailable', `The library answered ${response.status}.`, wait);
-    }
-    return parseLibraryAnswer(JSON.parse(body));
+    const { status, headers } = response;
+    const body: unknown = attempt(JSON.parse, await response.text());
+    return parseLibraryAnswer(body, { status, retryAfterMs: retryAfterMs(headers.get('retry-after')) });
   } catch (error) {
     throw error instanceof SourceError ? error : new SourceError('unavailable', 'No usable answer arrived.');
   } finally {

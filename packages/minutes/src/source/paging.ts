@@ -3,6 +3,7 @@ import { isFrontMatter, type Remark } from '../records/remark.ts';
 import {
   failedWith,
   PAGE_SIZE,
+  SourceError,
   type MinutesSource,
   type RemarkPage,
   type RemarkQuery,
@@ -18,8 +19,10 @@ export const cursorSchema = z.object({
   day: z.string(),
   /** Hits of that day already read. */
   skip: z.number(),
-  /** Hits from that day onward. Another figure from the source means that the rows have moved. */
+  /** Hits from that day onward. */
   total: z.number(),
+  /** The last hit read. The next page asks for it again: a count alone cannot show that rows have moved. */
+  lastId: z.string().optional(),
 });
 export type Cursor = z.infer<typeof cursorSchema>;
 
@@ -31,6 +34,9 @@ export interface Step {
   /** The source's own count, from the cursor's day onward. It includes longer names. */
   total: number;
 }
+
+// A publication between two requests costs up to two more.
+const MOST_RECOUNTS = 8;
 
 export type Direction = 'newest' | 'oldest';
 
@@ -49,11 +55,12 @@ function toStep(
   skipped: number,
 ): Step {
   const remarks = wanted(query, rows);
-  const day = rows.at(-1)?.date;
+  const last = rows.at(-1);
   const read = skipped + rows.length;
-  if (day === undefined || read >= total) return { remarks, next: null, total };
+  if (!last || read >= total) return { remarks, next: null, total };
+  const { date: day, speechId: lastId } = last;
   const skip = rows.filter((row) => row.date === day).length + (day === from?.day ? skipped : 0);
-  return { remarks, next: { day, skip, total: total - read + skip }, total };
+  return { remarks, next: { day, skip, total: total - read + skip, lastId }, total };
 }
 
 async function unlessOutOfRange(page: Promise<RemarkPage>): Promise<RemarkPage | null> {
@@ -65,7 +72,7 @@ async function unlessOutOfRange(page: Promise<RemarkPage>): Promise<RemarkPage |
   }
 }
 
-/** The next hundred hits, going back in time. If the rows have moved, the open day is read again. */
+/** The next page of hits, going back in time. If the rows have moved, the open day is read again. */
 export async function readOlder(
   source: MinutesSource,
   query: RemarkQuery,
@@ -73,15 +80,17 @@ export async function readOlder(
   options?: RequestOptions,
 ): Promise<Step> {
   const anchored = { ...query, until: cursor?.day ?? query.until };
-  if (cursor && cursor.skip > 0) {
-    const page = await unlessOutOfRange(source.search({ ...anchored, skip: cursor.skip }, options));
-    if (page?.total === cursor.total) return toStep(query, page.remarks, page.total, cursor, cursor.skip);
+  if (cursor?.lastId) {
+    const page = await unlessOutOfRange(source.search({ ...anchored, skip: cursor.skip - 1 }, options));
+    if (page?.remarks[0]?.speechId === cursor.lastId) {
+      return toStep(query, page.remarks.slice(1), page.total, cursor, cursor.skip);
+    }
   }
   const page = await source.search(anchored, options);
   return toStep(query, page.remarks, page.total, cursor, 0);
 }
 
-/** The next hundred hits, going forward in time. The source cannot sort, so this reads from its end. */
+/** The next page of hits, going forward in time. The source cannot sort, so this reads from its end. */
 export async function readNewer(
   source: MinutesSource,
   query: RemarkQuery,
@@ -90,16 +99,20 @@ export async function readNewer(
 ): Promise<Step> {
   const anchored = { ...query, from: cursor?.day ?? query.from };
   // Without a count, the first page is asked for: it gives one, and may be all there is.
-  let { total, skip: skipped } = cursor ?? { total: PAGE_SIZE, skip: 0 };
-  for (;;) {
-    const size = Math.min(PAGE_SIZE, total - skipped);
-    const skip = total - skipped - size;
-    const page = await unlessOutOfRange(source.search({ ...anchored, skip, size }, options));
-    const isEverything = page?.remarks.length === page?.total;
-    if (page && (isEverything || page.total === total)) {
-      return toStep(query, [...page.remarks].reverse(), page.total, cursor, isEverything ? 0 : skipped);
+  let total = cursor?.total ?? PAGE_SIZE;
+  let skipped = cursor?.lastId ? cursor.skip : 0;
+  for (let attempt = 0; attempt < MOST_RECOUNTS; attempt++) {
+    const overlap = Math.min(skipped, 1);
+    const end = total - skipped + overlap;
+    const size = Math.min(PAGE_SIZE, end);
+    const page = await unlessOutOfRange(source.search({ ...anchored, skip: end - size, size }, options));
+    const rows = [...(page?.remarks ?? [])].reverse();
+    if (page?.total === total && rows.length === size && (!overlap || rows[0]?.speechId === cursor?.lastId)) {
+      return toStep(query, rows.slice(overlap), total, cursor, skipped);
     }
+    if (page?.total === rows.length) return toStep(query, rows, page.total, cursor, 0);
     total = page?.total ?? PAGE_SIZE;
     skipped = 0;
   }
+  throw new SourceError('unavailable', 'The count of hits keeps changing.');
 }

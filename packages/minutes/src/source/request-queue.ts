@@ -31,6 +31,11 @@ function sleep(ms: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, Math.max(0, ms)));
 }
 
+/** Never shorter than asked: timers may fire a millisecond early. */
+function rest(ms: number): Promise<void> {
+  return sleep(ms > 0 ? ms + 2 : 0);
+}
+
 /**
  * Sends one request at a time. A request keeps the slot through its retries and the gap after it,
  * so the next one is chosen as late as possible and a tap during the gap goes first.
@@ -39,7 +44,13 @@ export function createRequestQueue({ gapMs, onEvent, idleForMs }: QueueOptions):
   const queue = new PQueue({ concurrency: 1 });
   let outage: { error: SourceError; at: number } | null = null;
 
-  if (idleForMs) void queue.add(async () => sleep(Math.min(gapMs, gapMs - (await idleForMs()))));
+  if (idleForMs) {
+    void queue.add(async () => {
+      // An unreadable time, or a clock set back, counts as just now.
+      const idleMs = await idleForMs().catch(() => 0);
+      await rest(idleMs > 0 ? gapMs - idleMs : gapMs);
+    });
+  }
 
   /** After the retries fail, only something that the reader asks for anew may try within the pause. */
   function refusal(priority: Priority, queuedAt: number): SourceError | null {
@@ -73,6 +84,7 @@ export function createRequestQueue({ gapMs, onEvent, idleForMs }: QueueOptions):
     new Promise((resolve, reject) => {
       const queuedAt = performance.now();
       const abandon = (): void => reject(new SourceError('abandoned'));
+      if (signal?.aborted) return abandon();
       signal?.addEventListener('abort', abandon);
 
       async function takeTurn(): Promise<void> {
@@ -89,8 +101,7 @@ export function createRequestQueue({ gapMs, onEvent, idleForMs }: QueueOptions):
           }
           reject(error);
         }
-        // Timers may fire a millisecond early.
-        await sleep(gapMs && gapMs + 2);
+        await rest(gapMs);
       }
 
       void queue

@@ -1,20 +1,8 @@
 import { splitLabel } from '../records/label.ts';
+import { skipGreetings } from './greeting.ts';
 import type { Matcher } from './matching.ts';
 
 export const EXCERPT_LENGTH = 200;
-
-const GREETING =
-  /^\s*(?:はい。|(?:どうも|皆様|皆さん)?、?(?:おはようございます|こんにちは|ありがとうございま(?:す|した))。|[^。]{0,12}(?:お答え(?:を)?(?:いたし|申し上げ|し|させていただき)|よろしくお願い(?:を)?(?:いたし|申し上げ|し))ます。|[^。]{2,20}の[^。、]{2,8}(?:です|でございます|と申します)。|[^。]{0,16}質問の機会[^。]{0,30}。)/;
-const SELF_INTRODUCTION = /の[^。、]{2,8}(?:です|でございます|と申します)。$/;
-
-function skipGreetings(body: string, speaker: string): string {
-  const greeting = GREETING.exec(body)?.[0];
-  if (!greeting) return body;
-  const rest = body.slice(greeting.length);
-  // 「…の問題です。」 has the shape of 「…党の山田です。」 but is already the subject.
-  const isSubject = SELF_INTRODUCTION.test(greeting) && !greeting.includes(speaker.slice(0, 2));
-  return isSubject || rest.trim() === '' ? body : skipGreetings(rest, speaker);
-}
 
 function flatten(text: string): string {
   return text
@@ -43,5 +31,5 @@ export function excerptOf({ text, speaker }: { text: string; speaker: string }, 
   if (hit) return clip(flat, hit.start);
   // The library also searches the label, and the card should show why it is there.
   if (findHits(label).length > 0) return clip(`${label} ${flat}`, 0);
-  return clip(skipGreetings(flat, speaker).trimStart(), 0);
+  return clip(skipGreetings(flat, speaker), 0);
 }

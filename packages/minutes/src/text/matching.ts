@@ -15,7 +15,10 @@ export interface TextPiece {
 /** Finds every occurrence of any word of its terms, in order and without overlap. */
 export type Matcher = (text: string) => Span[];
 
+const ANY_DASH = /[-－‐−―]/;
+
 function eitherWidth(char: string): string {
+  if (ANY_DASH.test(char)) return ANY_DASH.source;
   const narrow = toHalfWidth(char);
   const wide = toFullWidth(char);
   return narrow === wide ? char : `(?:${escapeRegExp(narrow)}|${wide})`;

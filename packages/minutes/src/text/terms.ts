@@ -4,10 +4,31 @@ export const MAX_KEYWORDS = 50;
 export const MAX_SPEAKERS = 200;
 
 const WIDTH_OFFSET = 0xfee0;
-const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u200b-\u200f\u202a-\u202e\u2060]/g;
+const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
+// A keyboard adds one to pick a glyph of 辻 or 葛. The minutes have none.
+const VARIATION_SELECTOR = /[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]/g;
+const DASH_IN_LATIN = /([a-z\d])[-‐−―](?=[a-z\d])/gi;
 
 // The library is not known to fold case, so these are sent as the minutes write them.
-const MIXED_CASE_SPELLINGS = ['SDGs', 'iPS', 'IoT', 'iDeCo', 'MaaS', 'ChatGPT', 'mRNA', 'PayPay', 'TikTok'];
+const MIXED_CASE_SPELLINGS = [
+  'SDGs',
+  'iPS',
+  'IoT',
+  'iDeCo',
+  'MaaS',
+  'ChatGPT',
+  'mRNA',
+  'PayPay',
+  'TikTok',
+  'e―Tax',
+  'eLTAX',
+  'SaaS',
+  'DDoS',
+  'iPhone',
+  'WiFi',
+  'Web',
+  'Japan',
+];
 
 export function toFullWidth(text: string): string {
   return text.replace(/[!-~]/g, (char) => String.fromCharCode(char.charCodeAt(0) + WIDTH_OFFSET));
@@ -21,6 +42,8 @@ export function toHalfWidth(text: string): string {
 export function tidyTerm(typed: string): string {
   return typed
     .replace(INVISIBLE, '')
+    .replace(VARIATION_SELECTOR, '')
+    .replaceAll('〜', '～')
     .replace(/[\uff61-\uff9f]+/g, (kana) => kana.normalize('NFKC'))
     .replace(/[ぁ-ヺ][\u3099\u309a]/g, (kana) => kana.normalize('NFC'))
     .replace(/\s+/g, ' ')
@@ -29,7 +52,7 @@ export function tidyTerm(typed: string): string {
 
 /** Equal for two terms that differ only in case, width or the spaces around their words. */
 export function termKey(typed: string): string {
-  return tidyTerm(typed).normalize('NFKC').toLowerCase();
+  return tidyTerm(typed).normalize('NFKC').replace(DASH_IN_LATIN, '$1-').toLowerCase();
 }
 
 /** Counts 𠮷 as one. */
@@ -37,16 +60,17 @@ export function characterCount(text: string): number {
   return [...text].length;
 }
 
-function spellLatin(letters: string): string {
-  const known = MIXED_CASE_SPELLINGS.find((spelling) => spelling.toLowerCase() === letters.toLowerCase());
+function spellLatin(word: string): string {
+  const known = MIXED_CASE_SPELLINGS.find((spelling) => spelling.toLowerCase() === word.toLowerCase());
   // A keyboard capitalises a first letter by itself; in a short word that is not a spelling.
-  const isAcronym = /^([a-z]+|[A-Z][a-z]{1,3})$/.test(letters);
-  return known ?? (isAcronym ? letters.toUpperCase() : letters);
+  const isAcronym = /^([a-z―]+|[A-Z][a-z―]{1,4})$/.test(word);
+  return known ?? (isAcronym ? word.toUpperCase() : word);
 }
 
-/** The form to search for: the minutes write Latin letters, digits and signs full-width. */
+/** The form to search for: the minutes write Latin letters, digits and signs full-width, and a hyphen as ―. */
 export function toMinutesForm(typed: string): string {
-  return toFullWidth(toHalfWidth(tidyTerm(typed)).replace(/[A-Za-z]+/g, spellLatin));
+  const narrow = toHalfWidth(tidyTerm(typed)).replace(DASH_IN_LATIN, '$1―');
+  return toFullWidth(narrow.replace(/[a-z]+(―[a-z]+)*/gi, spellLatin));
 }
 
 /** The library stores names without spaces, and reads a space as OR. */
