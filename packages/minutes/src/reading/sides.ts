@@ -1,7 +1,7 @@
 import { isChair } from '../records/label.ts';
 import { isFrontMatter, type Remark } from '../records/remark.ts';
+import { endsQuestions } from './cues.ts';
 import { isAnswerer } from './standing.ts';
-import { endsQuestions } from './turns.ts';
 
 export type Side = 'left' | 'right';
 

@@ -27,8 +27,10 @@ export function standingOf(remark: Remark): Standing {
   if (GOVERNMENT.test(title)) return 'government';
   if (OFFICIAL.test(title)) return 'official';
   if (MEMBER.test(title) || remark.position === null) return 'member';
-  if (remark.group !== null) return GOVERNMENT.test(remark.position) ? 'government' : 'member';
-  return title === '' ? 'witness' : 'government';
+  // A bare name with a post is a guest at a hearing, unless the post is a member's in government.
+  return title !== '' || (remark.group !== null && GOVERNMENT.test(remark.position))
+    ? 'government'
+    : 'witness';
 }
 
 /** A member from outside the committee, who comes to explain a bill and answer for it. */

@@ -1,5 +1,6 @@
 import { isChair, splitLabel } from '../records/label.ts';
 import { isFrontMatter, type Remark } from '../records/remark.ts';
+import { endsQuestions, introducesSelf, opensAsReply, opensAsStatement, passesFloor } from './cues.ts';
 import { isAnswerer } from './standing.ts';
 
 /** A stretch of the meeting in which one person holds the floor. */
@@ -21,27 +22,10 @@ export interface Turn {
   answerers: string[];
 }
 
-const QUESTIONS_END =
-  /(?:質疑|質問|発言|發言|討論)(?:は|を|が)[^。]{0,8}(?:終了|終局|終わり|終り)|議題と|説明を(?:聴取|求め)|意見を(?:お述べ|聴取|お伺い)|散[会會]/;
-const NEXT_CALLED =
-  /(?:^|。)\s*(?:次に|続いて|次は)、?[^。]{2,14}(?:君|さん)。|質疑を(?:行います|許します)|これを許します/;
-const REPLY_OPENING =
-  /^[^。]{0,30}(?:。[^。]{0,30})?(?:お答え(?:を)?(?:いたし|申し上げ|し|させて)|御質問(?:ありがとう|をいただき))/;
 const ANSWERERS_IN_A_ROW = 8;
 
-/** Whether the chair's words end the business in hand or someone's questions. */
-export function endsQuestions(remark: Remark): boolean {
-  return isChair(remark) && QUESTIONS_END.test(remark.text);
-}
-
-function passesFloor(remark: Remark): boolean {
-  return (
-    isChair(remark) && (QUESTIONS_END.test(remark.text) || NEXT_CALLED.test(splitLabel(remark.text).body))
-  );
-}
-
 /** Splits remarks in the order spoken wherever some are missing, and leaves out record 0. */
-export function unbrokenRuns(remarks: readonly Remark[]): Remark[][] {
+function unbrokenRuns(remarks: readonly Remark[]): Remark[][] {
   const runs: Remark[][] = [];
   for (const remark of remarks) {
     if (isFrontMatter(remark)) continue;
@@ -81,32 +65,33 @@ function turnsOfRun(run: readonly Remark[]): Turn[] {
       continue;
     }
     const { speaker } = remark;
-    const { body } = splitLabel(remark.text);
     const comesToAnswer = isAnswerer(remark);
     if (comesToAnswer && !turn && !isContextKnown) continue;
 
     if (turn?.speaker !== speaker) {
       // A bill's sponsors who sit on the committee are labelled like any other member.
+      const isReply = (questioner: string): boolean =>
+        opensAsReply(remark) ||
+        (!introducesSelf(remark) &&
+          (answeringMembers.has(speaker) || speaksAgain(run, index + 1, questioner)));
       const isAnswer: boolean =
         turn !== null &&
         turn.kind !== 'statement' &&
-        (comesToAnswer ||
-          (!wasFloorPassed &&
-            (answeringMembers.has(speaker) ||
-              REPLY_OPENING.test(body) ||
-              speaksAgain(run, index + 1, turn.speaker))));
+        !opensAsStatement(remark) &&
+        (comesToAnswer || (!wasFloorPassed && isReply(turn.speaker)));
       if (turn && isAnswer) {
         turn.kind = 'questions';
         if (!turn.answerers.includes(speaker)) turn.answerers.push(speaker);
-        if (!comesToAnswer && REPLY_OPENING.test(body)) answeringMembers.add(speaker);
+        if (!comesToAnswer && opensAsReply(remark)) answeringMembers.add(speaker);
       } else {
         turn = openTurn(remark, comesToAnswer ? 'statement' : 'speech');
         turns.push(turn);
+        answeringMembers.delete(speaker);
       }
     }
     turn.lastOrder = remark.speechOrder;
     turn.remarkCount += 1;
-    turn.length += body.length;
+    turn.length += splitLabel(remark.text).body.length;
     wasFloorPassed = false;
   }
   return turns;

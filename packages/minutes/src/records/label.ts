@@ -47,6 +47,9 @@ export function chairTitle(
   remark: Pick<Remark, 'text' | 'speaker' | 'position' | 'role' | 'meetingName'>,
 ): string | null {
   const title = labelTitle(remark);
+  // In ○長妻委員長　妻昭でございます the space is one character late, and the speaker is a 委員.
+  if (remark.speaker.length > 2 && `長${splitLabel(remark.text).body}`.startsWith(remark.speaker))
+    return null;
   const isChairing = PRESIDING_TITLE.test(title)
     ? PRESIDED_MEETINGS.test(remark.meetingName)
     : COMMITTEE_TITLE.test(title) && !remark.position && !remark.role;
