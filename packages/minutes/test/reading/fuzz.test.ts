@@ -31,6 +31,7 @@ const text = fc.string({ unit, maxLength: 40, size: 'max' });
 const terms = fc.array(fc.string({ unit: fc.constantFrom(...FRAGMENTS.slice(0, -1)), maxLength: 2 }), {
   maxLength: 4,
 });
+const folded = (words) => termKey(words).replace(/[‐−―]/g, '-');
 const speaker = fc.constantFrom(chair, member, secondMember, minister);
 
 describe('on any text', () => {
@@ -56,9 +57,9 @@ describe('on any text', () => {
   it('the highlighter marks only the terms and changes nothing', () => {
     const property = fc.property(text, terms, (body, typed) => {
       const pieces = splitAtHits(body, createMatcher(typed)(body));
-      const words = typed.map(termKey).join(' ');
+      const words = typed.map(folded).join(' ');
       expect(pieces.map((piece) => piece.text).join('')).toBe(body);
-      for (const piece of pieces.filter(({ isHit }) => isHit)) expect(words).toContain(termKey(piece.text));
+      for (const piece of pieces.filter(({ isHit }) => isHit)) expect(words).toContain(folded(piece.text));
     });
     fc.assert(property, OPTIONS);
   });
