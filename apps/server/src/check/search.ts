@@ -1,8 +1,16 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { failedWith, type RemarkQuery, type RequestOptions } from '@parliament/minutes';
-import { arrivalsSince, batchNames, hitsInMeetings, type Census } from '@parliament/minutes/following';
+import {
+  arrivalsSince,
+  batchNames,
+  hitsInMeetings,
+  type Arrival,
+  type Census,
+} from '@parliament/minutes/following';
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import type { Context } from '../context.ts';
 import { updateChecker } from './state.ts';
@@ -48,17 +56,24 @@ async function searchSpeakers(watches: Watch[], search: Search, save: Save): Pro
   }
 }
 
-/** Counts each watch's hits in the meetings that it has not seen. Those furthest behind go first. */
+/** Watches that lack the same meetings can share queries. Those furthest behind come first. */
+function groupByUnseen(watches: Watch[], census: Census): { members: Watch[]; arrivals: Arrival[] }[] {
+  const editions = sortBy(uniq(arrivalsSince(census, 0).map(({ edition }) => edition)));
+  const byFirstUnseen = groupBy(watches, (watch) => editions.find((edition) => edition > watch.edition));
+  return editions.flatMap((edition) => {
+    const members = byFirstUnseen[edition];
+    return members ? { members, arrivals: arrivalsSince(census, edition - 1) } : [];
+  });
+}
+
+/** Counts each watch's hits in the meetings that it has not seen. */
 export async function searchWatches(
   { db, source }: Context,
   watches: Watch[],
   census: Census,
   options: RequestOptions,
 ): Promise<void> {
-  // Integer keys are listed in rising order.
-  const groups = Object.entries(groupBy(watches, 'edition'))
-    .map(([edition, members]) => ({ members, arrivals: arrivalsSince(census, Number(edition)) }))
-    .filter(({ arrivals }) => arrivals.length > 0);
+  const groups = groupByUnseen(watches, census);
   let behind = groups.reduce((sum, { members }) => sum + members.length, 0);
   await updateChecker(db, { watches_behind: behind });
 
