@@ -52,21 +52,30 @@ export async function startCensus(
   return { edition: 0, from, meetings: entriesFor(remarks, { edition: 0 }), unfinished: next };
 }
 
+/** One more page of the first census. */
+export async function continueCensus(
+  source: MinutesSource,
+  census: Census,
+  options?: RequestOptions,
+): Promise<Census> {
+  const { from, unfinished } = census;
+  if (!unfinished) return census;
+  const step = await readOlder(source, { frontMatter: true, from }, unfinished, options);
+  const doubtful = census.edition > 0 || step.total !== unfinished.total;
+  const edition = doubtful ? census.edition + 1 : 0;
+  const listed = entriesFor(step.remarks, doubtful ? { edition, doubtful } : { edition });
+  return { edition, from, meetings: { ...listed, ...census.meetings }, unfinished: step.next };
+}
+
 /** Lists the rest of the first census, at one request per hundred meetings. */
 export async function finishCensus(
   source: MinutesSource,
   census: Census,
   options?: RequestOptions,
 ): Promise<Census> {
-  let { edition, meetings, unfinished } = census;
-  while (unfinished) {
-    const step = await readOlder(source, { frontMatter: true, from: census.from }, unfinished, options);
-    if (step.total !== unfinished.total) edition = census.edition + 1;
-    const fields = edition > census.edition ? { edition, doubtful: true } : { edition };
-    meetings = { ...entriesFor(step.remarks, fields), ...meetings };
-    unfinished = step.next;
-  }
-  return { ...census, edition, meetings, unfinished };
+  return census.unfinished
+    ? finishCensus(source, await continueCensus(source, census, options), options)
+    : census;
 }
 
 /** One request when nothing has changed. Otherwise it pages until the change in the count is explained. */
@@ -82,15 +91,13 @@ export async function updateCensus(
   const listed = new Map<string, Remark>();
   let cursor: Cursor | null = null;
   const isUnlisted = ({ date }: KnownMeeting): boolean => date < from || (!!cursor && date <= cursor.day);
+  const newOn = (day: string): number =>
+    [...listed.values()].filter((row) => row.date === day && !census.meetings[row.issueId]).length;
   do {
     const step = await readOlder(source, { frontMatter: true, from }, cursor, options);
     step.remarks.forEach((row) => listed.set(row.issueId, row));
     cursor = step.next;
-  } while (cursor && cursor.total !== expected.filter(isUnlisted).length + unknownOn(cursor.day));
-
-  function unknownOn(day: string): number {
-    return [...listed.values()].filter((row) => row.date === day && !census.meetings[row.issueId]).length;
-  }
+  } while (cursor && cursor.total !== expected.filter(isUnlisted).length + newOn(cursor.day));
 
   const arrived = [...listed.values()].filter(({ issueId }) => !census.meetings[issueId]);
   const edition = census.edition + (arrived.length > 0 ? 1 : 0);

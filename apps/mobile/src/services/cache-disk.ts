@@ -1,0 +1,1 @@
+export { disk as cacheDisk } from './disk';

@@ -1,0 +1,15 @@
+import once from 'lodash/once.js';
+import { t } from '@/i18n/i18n';
+import { cacheDisk } from './cache-disk';
+import { createCache } from './create-cache';
+import { STORAGE_PREFIX } from './settings';
+import { showToast } from './toast';
+
+export const CACHE_BUDGET_BYTES = 64 * 1024 * 1024;
+
+export const cache = createCache({
+  disk: cacheDisk,
+  prefix: `${STORAGE_PREFIX}cache/`,
+  budgetBytes: CACHE_BUDGET_BYTES,
+  onFull: once(() => showToast(t('cacheFull'))),
+});

@@ -1,0 +1,1 @@
+export const servedSettings: unknown = JSON.parse(document.getElementById('app-settings')?.textContent ?? '{}');

@@ -1,0 +1,19 @@
+import { t } from '@/i18n/i18n';
+import { cache } from '@/services/cache';
+import { disk } from '@/services/disk';
+import { createSavedValue, type SavedValue, type SavedValueOptions } from '@/services/saved-value';
+import { STORAGE_PREFIX } from '@/services/settings';
+import { showToast } from '@/services/toast';
+
+type Format<Value> = Pick<SavedValueOptions<Value>, 'schema' | 'initial' | 'migrations'>;
+
+/** Declares one piece of the reader's own data. List it in `startup.ts`, which loads them all. */
+export function defineSaved<Value>(name: string, format: Format<Value>): SavedValue<Value> {
+  return createSavedValue({
+    ...format,
+    disk,
+    key: `${STORAGE_PREFIX}${name}`,
+    makeRoom: cache.makeRoom,
+    onLost: () => showToast(t('notSaved')),
+  });
+}
