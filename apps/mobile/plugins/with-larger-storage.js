@@ -5,6 +5,10 @@ const STORAGE_MB = '96';
 
 module.exports = (config) =>
   withGradleProperties(config, (gradle) => {
-    AndroidConfig.BuildProperties.updateAndroidBuildProperty(gradle.modResults, 'AsyncStorage_db_size_in_MB', STORAGE_MB);
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'AsyncStorage_db_size_in_MB',
+      STORAGE_MB,
+    );
     return gradle;
   });

@@ -53,11 +53,20 @@ export function readCachedQuery<Data>(key: string): Data | undefined {
 /** Changes a held answer, as when a list gains a page. It grows no fresher by that. */
 export function changeCachedQuery<Data>(key: string, change: (data: Data) => Data): void {
   const updatedAt = queryClient.getQueryState([key])?.dataUpdatedAt;
-  queryClient.setQueryData<Dated<Data>>([key], (held) => held && storeAnswer(key, { ...held, data: change(held.data) }), { updatedAt });
+  queryClient.setQueryData<Dated<Data>>(
+    [key],
+    (held) => held && storeAnswer(key, { ...held, data: change(held.data) }),
+    { updatedAt },
+  );
 }
 
 /** Options for `useQuery` or `useQueries`: the cache answers first, then the source if that is stale. */
-export function cachedQueryOptions<Data>({ key, schema, fetch, freshForMs = FRESH_FOR_MS }: CachedQuery<Data>): {
+export function cachedQueryOptions<Data>({
+  key,
+  schema,
+  fetch,
+  freshForMs = FRESH_FOR_MS,
+}: CachedQuery<Data>): {
   queryKey: string[];
   queryFn: (context: QueryFunctionContext) => Promise<Dated<Data>>;
   staleTime: (query: { state: { data?: Dated<Data> } }) => number;
@@ -67,7 +76,10 @@ export function cachedQueryOptions<Data>({ key, schema, fetch, freshForMs = FRES
     staleTime: ({ state }) => (state.data && isFresh(state.data, freshForMs) ? Infinity : 0),
     async queryFn({ signal }) {
       if (!queryClient.getQueryData([key])) {
-        const stored = await cache.get(`query/${key}`, z.object({ data: schema, at: z.number(), edition: z.number() }));
+        const stored = await cache.get(
+          `query/${key}`,
+          z.object({ data: schema, at: z.number(), edition: z.number() }),
+        );
         if (stored && isFresh(stored, freshForMs)) return stored;
         if (stored) queryClient.setQueryData([key], stored);
       }
@@ -89,14 +101,21 @@ export function useCachedQuery<Data>(query: CachedQuery<Data>): QueryResult<Data
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const edition = useFeed(({ read }) => read.census?.edition);
-  const { data, error, isFetching, isPending, refetch } = useQuery({
-    ...cachedQueryOptions(query),
-    enabled: query.isEnabled ?? true,
-    subscribed: isFocused,
-  }, queryClient);
+  const { data, error, isFetching, isPending, refetch } = useQuery(
+    {
+      ...cachedQueryOptions(query),
+      enabled: query.isEnabled ?? true,
+      subscribed: isFocused,
+    },
+    queryClient,
+  );
 
   const refetchIfStale = useEffectEvent(() => {
-    if (isFocused) void queryClient.refetchQueries({ queryKey: [query.key], stale: true, type: 'active' }, { cancelRefetch: false });
+    if (isFocused)
+      void queryClient.refetchQueries(
+        { queryKey: [query.key], stale: true, type: 'active' },
+        { cancelRefetch: false },
+      );
   });
   useEffect(() => refetchIfStale(), [isOnline, edition]);
 

@@ -40,7 +40,12 @@ export function useFollowedRemarks(follows: readonly Follow[], isOnlyNew: boolea
   }, [ids, isOnlyNew, isFocused]);
 
   const { remarks, hasMore } = isOnlyNew
-    ? mergeTrails(tracksOf(tracks, follows).map((track) => ({ remarks: track.remarks.filter(({ speechId }) => everUnread.has(speechId)), next: null })))
+    ? mergeTrails(
+        tracksOf(tracks, follows).map((track) => ({
+          remarks: track.remarks.filter(({ speechId }) => everUnread.has(speechId)),
+          next: null,
+        })),
+      )
     : timelineOf(tracks, follows);
   const isFilled = allTrackKeys(follows).every((track) => tracks[track]);
 
@@ -56,5 +61,9 @@ export function useFollowedRemarks(follows: readonly Follow[], isOnlyNew: boolea
   const isWaiting = !isFilled || (isOnlyNew && remarks.length < unread.size);
   const failure = useFeed((state) => state.failure);
   if (!isWaiting) return { remarks, unread, paging };
-  return { remarks, unread, paging: { hasMore: true, isLoading: isSyncing, failure, loadMore: () => void feed.sync() } };
+  return {
+    remarks,
+    unread,
+    paging: { hasMore: true, isLoading: isSyncing, failure, loadMore: () => void feed.sync() },
+  };
 }

@@ -21,14 +21,22 @@ export interface RemarkSearch {
   paging: Paging;
 }
 
-async function firstPages(queries: readonly RemarkQuery[], direction: Direction, signal: AbortSignal): Promise<Trail[]> {
+async function firstPages(
+  queries: readonly RemarkQuery[],
+  direction: Direction,
+  signal: AbortSignal,
+): Promise<Trail[]> {
   let trails: Trail[] = [];
-  while (trails.length < queries.length) trails = await extendTrails(source, queries, trails, direction, { signal });
+  while (trails.length < queries.length)
+    trails = await extendTrails(source, queries, trails, direction, { signal });
   return trails;
 }
 
 /** The hits of any of the queries as one paged list, each remark once. No queries means no search. */
-export function useRemarkSearch(queries: readonly RemarkQuery[], direction: Direction = 'newest'): RemarkSearch {
+export function useRemarkSearch(
+  queries: readonly RemarkQuery[],
+  direction: Direction = 'newest',
+): RemarkSearch {
   const key = `remarks/${direction}/${JSON.stringify(queries)}`;
   const first = useCachedQuery({
     key,
@@ -48,7 +56,19 @@ export function useRemarkSearch(queries: readonly RemarkQuery[], direction: Dire
   }
 
   const countRows = (): number => mergeTrails(held(), direction).remarks.length;
-  const more = usePaging({ key, countRows, readPage }, hasMore, !first.isLoading && remarks.length < ENOUGH_ROWS);
-  const paging = first.isLoading || first.failure ? { hasMore: true, isLoading: first.isLoading, failure: first.failure, loadMore: first.isLoading ? () => {} : first.reload } : more;
+  const more = usePaging(
+    { key, countRows, readPage },
+    hasMore,
+    !first.isLoading && remarks.length < ENOUGH_ROWS,
+  );
+  const paging =
+    first.isLoading || first.failure
+      ? {
+          hasMore: true,
+          isLoading: first.isLoading,
+          failure: first.failure,
+          loadMore: first.isLoading ? () => {} : first.reload,
+        }
+      : more;
   return { remarks, trails: first.data, paging };
 }

@@ -35,7 +35,11 @@ export function formatMeeting({ house, meetingName }: Pick<Meeting, 'house' | 'm
 }
 
 /** The post and group that a speaker held when speaking. */
-export function formatAffiliation({ role, position, group }: Pick<Remark, 'role' | 'position' | 'group'>): string {
+export function formatAffiliation({
+  role,
+  position,
+  group,
+}: Pick<Remark, 'role' | 'position' | 'group'>): string {
   return joinDetails(role !== position && role, position, group);
 }
 

@@ -13,7 +13,18 @@ import speakers from './strings/speakers';
 import summary from './strings/summary';
 import timeline from './strings/timeline';
 
-const strings = { common, timeline, speakers, keywords, meeting, exchange, archive, summary, settings, alerts };
+const strings = {
+  common,
+  timeline,
+  speakers,
+  keywords,
+  meeting,
+  exchange,
+  archive,
+  summary,
+  settings,
+  alerts,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

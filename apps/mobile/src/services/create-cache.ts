@@ -60,14 +60,22 @@ export function createCache({ disk, prefix, budgetBytes, onFull }: CacheOptions)
   /** Rows are written before the index, so a kill in between leaves rows that nothing names. */
   const sweepOrphans = once(async (index: Map<string, Entry>): Promise<void> => {
     const named = new Set([indexKey, ...[...index.values()].flatMap(rowKeys)]);
-    await disk.multiRemove((await disk.getAllKeys()).filter((key) => key.startsWith(prefix) && !named.has(key)));
+    await disk.multiRemove(
+      (await disk.getAllKeys()).filter((key) => key.startsWith(prefix) && !named.has(key)),
+    );
   });
 
   /** Runs one change at a time. The index is saved once, after the last of a burst. */
   function change(apply: (index: Map<string, Entry>) => Promise<unknown>): Promise<boolean> {
     return writes.add(async () => {
       const index = await openIndex();
-      const isDone = await sweepOrphans(index).catch(() => {}).then(() => apply(index)).then(() => true, () => false);
+      const isDone = await sweepOrphans(index)
+        .catch(() => {})
+        .then(() => apply(index))
+        .then(
+          () => true,
+          () => false,
+        );
       if (writes.size === 0) await disk.setItem(indexKey, JSON.stringify([...index])).catch(() => {});
       return isDone;
     });
@@ -98,7 +106,12 @@ export function createCache({ disk, prefix, budgetBytes, onFull }: CacheOptions)
     const rows = splitRows(text);
     const bytes = text.length * BYTES_PER_CHARACTER;
     // New rows never replace old ones, so a kill leaves the old value or the new.
-    const entry = { id: `${Date.now().toString(36)}-${written++}`, rows: rows.length, bytes, usedAt: Date.now() };
+    const entry = {
+      id: `${Date.now().toString(36)}-${written++}`,
+      rows: rows.length,
+      bytes,
+      usedAt: Date.now(),
+    };
     const writeRows = async (): Promise<void> => {
       for (const [row, rowKey] of rowKeys(entry).entries()) await disk.setItem(rowKey, rows[row] ?? '');
     };
@@ -149,8 +162,9 @@ export function createCache({ disk, prefix, budgetBytes, onFull }: CacheOptions)
 /** A row never ends between the halves of a character such as 𠮷. */
 function splitRows(text: string): string[] {
   const rows: string[] = [];
-  for (let start = 0; start < text.length; ) {
-    const end = start + ROW_CHARACTERS + ((text.codePointAt(start + ROW_CHARACTERS - 1) ?? 0) > 0xffff ? 1 : 0);
+  for (let start = 0; start < text.length;) {
+    const end =
+      start + ROW_CHARACTERS + ((text.codePointAt(start + ROW_CHARACTERS - 1) ?? 0) > 0xffff ? 1 : 0);
     rows.push(text.slice(start, end));
     start = end;
   }

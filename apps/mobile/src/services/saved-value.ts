@@ -45,7 +45,9 @@ export function createSavedValue<Value>(options: SavedValueOptions<Value>): Save
     const envelope = parseStored(text, envelopeSchema);
     if (!envelope) return undefined;
     if (envelope.version > version) return 'newer';
-    const result = schema.safeParse(migrations.slice(envelope.version - 1).reduce((data, migrate) => migrate(data), envelope.data));
+    const result = schema.safeParse(
+      migrations.slice(envelope.version - 1).reduce((data, migrate) => migrate(data), envelope.data),
+    );
     return result.success ? { value: result.data } : undefined;
   }
 

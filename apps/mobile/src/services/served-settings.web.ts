@@ -1,1 +1,3 @@
-export const servedSettings: unknown = JSON.parse(document.getElementById('app-settings')?.textContent ?? '{}');
+export const servedSettings: unknown = JSON.parse(
+  document.getElementById('app-settings')?.textContent ?? '{}',
+);

@@ -15,7 +15,8 @@ export const isSample = minutesUrl === SAMPLE_URL;
 /** Null when there is no server. `/` is the page's own. */
 export const backendUrl: string | null = served.backendUrl || process.env.EXPO_PUBLIC_BACKEND_URL || null;
 /** Honoured only for a source on this machine. */
-export const minutesGapMs: number | undefined = served.minutesGapMs ?? (builtGap ? Number(builtGap) : undefined);
+export const minutesGapMs: number | undefined =
+  served.minutesGapMs ?? (builtGap ? Number(builtGap) : undefined);
 
 /** Keeps what is stored for the sample apart from real follows. */
 export const STORAGE_PREFIX = isSample ? 'sample/' : 'library/';

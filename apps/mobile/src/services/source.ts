@@ -29,5 +29,6 @@ const minutes = isSample
 
 /** The app's one way to the minutes. */
 export const source: MinutesSource = {
-  search: (query, options) => (isOnline() ? minutes.search(query, options) : Promise.reject(new SourceError('offline'))),
+  search: (query, options) =>
+    isOnline() ? minutes.search(query, options) : Promise.reject(new SourceError('offline')),
 };

@@ -41,7 +41,8 @@ function storeChanges({ read, tracks }: FeedState, before: FeedState): void {
   if (read !== before.read) void savedReadState.update(() => read);
   if (tracks === before.tracks) return;
   for (const [key, track] of Object.entries(tracks)) {
-    if (track && track !== before.tracks[key as TrackKey]) void cache.set(cacheKey(key), shortened(track, STORED_PER_TRACK));
+    if (track && track !== before.tracks[key as TrackKey])
+      void cache.set(cacheKey(key), shortened(track, STORED_PER_TRACK));
   }
   const dropped = Object.keys(before.tracks).filter((key) => !(key in tracks));
   if (dropped.length > 0) void cache.remove(dropped.map(cacheKey));

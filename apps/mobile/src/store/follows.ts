@@ -46,10 +46,15 @@ export const savedFollows = defineSaved<Follows>('follows', {
   initial: { speakers: [], keywords: [], notificationsOn: true, revision: 0 },
 });
 
-export const useFollows = <Part>(select: (follows: Follows) => Part): Part => useStore(savedFollows.store, select);
+export const useFollows = <Part>(select: (follows: Follows) => Part): Part =>
+  useStore(savedFollows.store, select);
 
 export function changeFollows(change: (follows: Follows) => Partial<Follows>): Promise<boolean> {
-  return savedFollows.update((follows) => ({ ...follows, revision: follows.revision + 1, ...change(follows) }));
+  return savedFollows.update((follows) => ({
+    ...follows,
+    revision: follows.revision + 1,
+    ...change(follows),
+  }));
 }
 
 const newFollow = (): Pick<FollowedSpeaker, keyof typeof followFields> => ({
@@ -112,16 +117,27 @@ export function followSpeaker(details: SpeakerDetails): Promise<KeywordProblem |
   return add({ ...details, ...newFollow() });
 }
 
-export function followKeyword(typed: string, otherWordings: readonly string[] = []): Promise<KeywordProblem | null> {
+export function followKeyword(
+  typed: string,
+  otherWordings: readonly string[] = [],
+): Promise<KeywordProblem | null> {
   return add({ ...newFollow(), term: tidyTerm(typed), otherWordings: cleanWordings(typed, otherWordings) });
 }
 
 export function unfollow(id: string): Promise<boolean> {
-  const others = <Item extends { id: string }>(items: Item[]): Item[] => items.filter((item) => item.id !== id);
-  return changeFollows(({ speakers, keywords }) => ({ speakers: others(speakers), keywords: others(keywords) }));
+  const others = <Item extends { id: string }>(items: Item[]): Item[] =>
+    items.filter((item) => item.id !== id);
+  return changeFollows(({ speakers, keywords }) => ({
+    speakers: others(speakers),
+    keywords: others(keywords),
+  }));
 }
 
-function changed<Item extends { id: string }>(items: Item[], id: string, change: (item: Item) => Partial<Item>): Item[] {
+function changed<Item extends { id: string }>(
+  items: Item[],
+  id: string,
+  change: (item: Item) => Partial<Item>,
+): Item[] {
   return items.map((item) => (item.id === id ? { ...item, ...change(item) } : item));
 }
 

@@ -37,7 +37,8 @@ cache.onClear(() => {
   useMeetings.setState({}, true);
 });
 
-const heldPage = (issueId: string, page: number): MeetingPage | undefined => useMeetings.getState()[issueId]?.[page];
+const heldPage = (issueId: string, page: number): MeetingPage | undefined =>
+  useMeetings.getState()[issueId]?.[page];
 
 function hold(issueId: string, page: number, content: MeetingPage): MeetingPage {
   useMeetings.setState((meetings) => ({ [issueId]: { ...meetings[issueId], [page]: content } }));
@@ -46,12 +47,18 @@ function hold(issueId: string, page: number, content: MeetingPage): MeetingPage 
 
 /** From memory or the cache; never a request. */
 export async function cachedMeetingPage(issueId: string, page: number): Promise<MeetingPage | undefined> {
-  const stored = heldPage(issueId, page) ? undefined : await cache.get(meetingPageKey(issueId, page), pageSchema);
+  const stored = heldPage(issueId, page)
+    ? undefined
+    : await cache.get(meetingPageKey(issueId, page), pageSchema);
   return heldPage(issueId, page) ?? (stored && hold(issueId, page, stored));
 }
 
 /** Always asks the source. Callers of any priority that want the same page share one request. */
-export async function fetchMeetingPage(issueId: string, page: number, options: RequestOptions = {}): Promise<MeetingPage> {
+export async function fetchMeetingPage(
+  issueId: string,
+  page: number,
+  options: RequestOptions = {},
+): Promise<MeetingPage> {
   const key = meetingPageKey(issueId, page);
   const requests = wanted.get(key) ?? new AbortController();
   wanted.set(key, requests);
@@ -71,12 +78,20 @@ export async function fetchMeetingPage(issueId: string, page: number, options: R
   }
 }
 
-export async function loadMeetingPage(issueId: string, page: number, options?: RequestOptions): Promise<MeetingPage> {
+export async function loadMeetingPage(
+  issueId: string,
+  page: number,
+  options?: RequestOptions,
+): Promise<MeetingPage> {
   return (await cachedMeetingPage(issueId, page)) ?? fetchMeetingPage(issueId, page, options);
 }
 
 /** The number of the page that holds a remark, now loaded; or of the nearest, if there is no such remark. */
-export async function loadPageHolding(issueId: string, speechOrder: number, options?: RequestOptions): Promise<number> {
+export async function loadPageHolding(
+  issueId: string,
+  speechOrder: number,
+  options?: RequestOptions,
+): Promise<number> {
   // A record's number is its place unless the meeting has gaps, and then it comes earlier.
   for (let page = pageNumberOf(speechOrder); ; page--) {
     try {

@@ -6,7 +6,7 @@ import { savedFollows } from './follows';
 const SAVED = [savedFollows, savedReadState];
 const SERVICES = [startFeed];
 
-export const useStartup = create<{ status: 'loading' | LoadOutcome }>(() => ({ status: 'loading' }));
+export const useStartup = create<{ status: 'idle' | 'loading' | LoadOutcome }>(() => ({ status: 'idle' }));
 
 /** Nothing is written, fetched or synced until all of the reader's data has loaded. */
 export async function startApp(): Promise<void> {

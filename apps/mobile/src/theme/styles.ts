@@ -12,7 +12,9 @@ export function useColors(): Colors {
 }
 
 /** Makes a hook that gives a style sheet in the current scheme's colours. */
-export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(build: (colors: Colors) => Sheet): () => Sheet {
+export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
+  build: (colors: Colors) => Sheet,
+): () => Sheet {
   const sheets: Partial<Record<Scheme, Sheet>> = {};
   const sheetFor = (scheme: Scheme): Sheet => (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   return function useStyles() {

@@ -27,7 +27,7 @@ const light = {
   error: '#B91C1C',
   errorFill: '#FFF1F2',
   info: '#1C2EB9',
-  infoFill: '#E4E8FB',
+  infoFill: '#EDF0FD',
   scrim: 'rgba(0, 0, 0, 0.4)',
   /** Shades by size of share. No shade stands for a party. */
   chart: ['#0B1226', '#0F766E', '#0EA5A9', '#64748B', '#99D9DB', '#CBD5E1'],
@@ -69,7 +69,11 @@ export const palettes = { light, dark };
 
 export const fonts = { regular: 'NotoSansJP_400Regular', bold: 'NotoSansJP_700Bold' } as const;
 
-const sized = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({ fontFamily, fontSize, lineHeight });
+const sized = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+});
 
 export const textStyles = {
   title: sized(fonts.bold, 20, 30),

@@ -6,6 +6,9 @@ import { fonts } from './tokens';
 
 /** True once text can be drawn. A browser draws at once and swaps the font in when it arrives. */
 export function useAppFonts(): boolean {
-  const [isLoaded, error] = useFonts({ [fonts.regular]: NotoSansJP_400Regular, [fonts.bold]: NotoSansJP_700Bold });
+  const [isLoaded, error] = useFonts({
+    [fonts.regular]: NotoSansJP_400Regular,
+    [fonts.bold]: NotoSansJP_700Bold,
+  });
   return isLoaded || error !== null || Platform.OS === 'web';
 }

@@ -59,7 +59,8 @@ export default defineStrings(
     notSaved: 'That change could not be saved. Free some storage on this device and try again.',
     cacheFull: 'Storage is full, so new minutes are not being kept for offline reading.',
     unreadableTitle: 'Your saved data could not be read',
-    unreadableHint: 'Nothing has been changed or deleted. Try again, or set the damaged part aside and go on without it.',
+    unreadableHint:
+      'Nothing has been changed or deleted. Try again, or set the damaged part aside and go on without it.',
     setAside: 'Go on without it',
     newerTitle: 'Please update the app',
     newerHint: 'Your follows were saved by a newer version. They are untouched and will open there.',
@@ -89,7 +90,8 @@ export default defineStrings(
     follow: '{{name}}をフォロー',
     unfollow: '{{name}}のフォローを解除',
     unfollowed: '{{name}}のフォローを解除しました',
-    speakerLimit: 'フォローできる発言者は{{limit}}人までです。追加するには、どなたかのフォローを解除してください。',
+    speakerLimit:
+      'フォローできる発言者は{{limit}}人までです。追加するには、どなたかのフォローを解除してください。',
     representatives: '衆議院',
     councillors: '参議院',
     bothHouses: '両院',
@@ -127,7 +129,8 @@ export default defineStrings(
     unreadableHint: 'データは変更も削除もしていません。再試行するか、破損した部分を退避して続けてください。',
     setAside: '退避して続ける',
     newerTitle: 'アプリを更新してください',
-    newerHint: 'フォローは新しいバージョンで保存されています。データはそのまま残っており、更新すると開けます。',
+    newerHint:
+      'フォローは新しいバージョンで保存されています。データはそのまま残っており、更新すると開けます。',
     notFoundTitle: 'このリンクは開けません',
     notFoundHint: 'リンクが途中で切れているか、誤っている可能性があります。',
     toTimeline: 'タイムラインへ',
