@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { MOBILE, ROOT, run } from './commands.ts';
 
@@ -28,15 +27,11 @@ const webInputs = (): string =>
   fingerprint([MOBILE, join(ROOT, 'packages'), join(ROOT, 'package-lock.json')].flatMap(filesUnder));
 
 export function expoExport(args: string[]): void {
-  // Metro's cache, in the temporary folder, ignores those values. So each set of them gets its own.
-  const envFiles = readdirSync(MOBILE).flatMap((name) => (name.startsWith('.env') ? join(MOBILE, name) : []));
-  const temp = join(tmpdir(), `parliament-minutes-${process.getuid?.() ?? ''}-${fingerprint(envFiles)}`);
-  mkdirSync(temp, { recursive: true, mode: 0o700 });
   run('expo', ['export', ...args], {
     cwd: MOBILE,
     // To stderr, since `npm pack` prints the package's name on stdout.
     stdio: ['ignore', 2, 2],
-    env: { EXPO_UNSTABLE_HEADLESS: '1', TMPDIR: temp, TEMP: temp },
+    env: { EXPO_UNSTABLE_HEADLESS: '1' },
   });
 }
 
