@@ -9,6 +9,7 @@ import { space } from '@/theme/tokens';
 import AppText from './AppText';
 import Avatar from './Avatar';
 import Card from './Card';
+import CardExchange from './exchange/CardExchange';
 import HighlightedText from './HighlightedText';
 import Pill from './Pill';
 import Tappable from './Tappable';
@@ -57,6 +58,7 @@ export default function RemarkCard({ remark, terms, unread }: Props): ReactEleme
           {joinDetails(formatDay(remark.date), formatMeeting(remark))}
         </AppText>
       </Tappable>
+      <CardExchange remark={remark} terms={terms} />
     </Card>
   );
 }

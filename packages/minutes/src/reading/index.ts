@@ -1,3 +1,4 @@
+export * from './abridge.ts';
 export { blockIndexAt, piecesOf } from './blocks.ts';
 export type { Block, BlockKind, BlockPiece, Passage } from './blocks.ts';
 export * from './citation.ts';

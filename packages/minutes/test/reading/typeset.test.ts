@@ -1,6 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { createMatcher } from '../../src/index.ts';
-import { blockIndexAt, hitsInRemark, piecesOf, splitSentences, typeset } from '../../src/reading/index.ts';
+import {
+  abridge,
+  blockIndexAt,
+  hitsInRemark,
+  piecesOf,
+  splitSentences,
+  typeset,
+} from '../../src/reading/index.ts';
 import { chair, member, recordZero, remarkOf } from './cast.ts';
 
 const RULE = '　　　　―――――――――――――';
@@ -125,5 +132,23 @@ describe('splitSentences', () => {
 
   it('still splits after a bracket that is never closed', () => {
     expect(sentencesOf('「一つです。二つです。')).toEqual(['「一つです。', '二つです。']);
+  });
+});
+
+describe('abridge', () => {
+  const foldsAt = (text, offset) =>
+    abridge(typeset(remarkOf(member(text))).blocks, offset).map(
+      ({ kind, from, to }) => `${kind} ${from}-${to}`,
+    );
+  const long = lines(...Array(10).fill('予算の話を続けます。'.repeat(12)));
+
+  it('leaves in sight the start, the end or the neighbourhood of a hit', () => {
+    expect(foldsAt(long, 0)).toEqual(['rest 2-10']);
+    expect(foldsAt(long, Infinity)).toEqual(['lead 0-8']);
+    expect(foldsAt(long, 550)).toEqual(['lead 0-4', 'rest 6-10']);
+  });
+
+  it('hides nothing that is not worth a tap', () => {
+    expect(foldsAt(lines('予算の話を続けます。'.repeat(25), '以上です。'), 0)).toEqual([]);
   });
 });

@@ -1,3 +1,39 @@
 import { defineStrings } from '@/i18n/define-strings';
 
-export default defineStrings({ title: 'exchange' }, { title: 'exchange' });
+export default defineStrings(
+  {
+    show: 'Show the exchange',
+    hide: 'Hide the exchange',
+    paired: 'Question and answer',
+    neighbours: 'Nearby remarks',
+    question: 'Question',
+    answer: 'Answer',
+    thisRemark: 'This remark',
+    skipped: '{{count}} calls by the chair skipped',
+    skipped_one: '1 call by the chair skipped',
+    earlier: 'Earlier',
+    later: 'Later',
+    wholeMeeting: 'Whole meeting',
+    lead: 'Read from the start ({{length}} characters)',
+    rest: 'Read on ({{length}} characters)',
+    attachment: 'Attached document ({{length}} characters)',
+    reading: 'The chair’s reading ({{length}} characters)',
+  },
+  {
+    show: 'やり取りを見る',
+    hide: 'やり取りを閉じる',
+    paired: '質問と答弁',
+    neighbours: '前後の発言',
+    question: '質問',
+    answer: '答弁',
+    thisRemark: 'この発言',
+    skipped: '議事進行の発言{{count}}件を省略',
+    earlier: '前の発言',
+    later: '次の発言',
+    wholeMeeting: '会議全体を読む',
+    lead: '冒頭から読む（{{length}}字）',
+    rest: '続きを読む（{{length}}字）',
+    attachment: '添付の文書（{{length}}字）',
+    reading: '読み上げ部分（{{length}}字）',
+  },
+);
