@@ -1,0 +1,34 @@
+import { newestFirst } from '@parliament/minutes';
+import { sampleRemarks } from '@parliament/minutes/sample';
+import { expect, shown, test } from './support/fixtures.ts';
+import { cardsOnScreen, scrollThrough } from './support/lists.ts';
+
+const expectedIds = (isWanted) =>
+  sampleRemarks()
+    .filter((remark) => remark.speechOrder > 0 && isWanted(remark))
+    .sort(newestFirst)
+    .map(({ speechId }) => speechId);
+
+test('merges follows newest first, each remark once, and narrows by chip', async ({ app, page }) => {
+  await app.open('/timeline', { speakers: ['朝霧奈緒'], keywords: ['消費税'] });
+  expect(await scrollThrough(page)).toEqual(
+    expectedIds(({ speaker, text }) => speaker === '朝霧奈緒' || text.includes('消費税')),
+  );
+
+  await shown(page, 'chip-消費税').click();
+  expect(await scrollThrough(page)).toEqual(expectedIds(({ text }) => text.includes('消費税')));
+});
+
+test('centres the excerpt on a hit at the end of a long speech', async ({ app, page }) => {
+  await app.open('/timeline', { keywords: ['線状降水帯'] });
+  await expect(shown(page, 'hit')).toHaveText('線状降水帯');
+});
+
+test("folds a followed chair's calls, and unfolds them on a tap", async ({ app, page }) => {
+  await app.open('/timeline', { speakers: ['高遠誠治'] });
+  const calls = page.getByRole('button', { name: /procedural calls/ }).first();
+  await expect(calls).toBeVisible();
+  const firstCall = (await calls.getAttribute('data-testid')).replace('calls-', '');
+  await calls.click();
+  await expect.poll(() => cardsOnScreen(page)).toContain(firstCall);
+});
