@@ -16,7 +16,7 @@ export default function ChipRow({ chips, isInset = false }: Props): ReactElement
       data={chips}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <Chip {...item} />}
-      initialNumToRender={8}
+      initialNumToRender={5}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}

@@ -1,4 +1,4 @@
-import { createMatcher, excerptOf, type Remark } from '@parliament/minutes';
+import { excerptOf, type Matcher, type Remark } from '@parliament/minutes';
 import type { Unread } from '@parliament/minutes/following';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,12 +18,13 @@ interface Props {
   remark: Remark;
   /** Wordings to highlight and to centre the excerpt on. */
   terms: readonly string[];
+  /** Of `terms`. A list makes one for all its cards. */
+  findHits: Matcher;
   unread?: Unread;
 }
 
-export default function RemarkCard({ remark, terms, unread }: Props): ReactElement {
+export default function RemarkCard({ remark, terms, findHits, unread }: Props): ReactElement {
   const openRemark = useOpenRemark();
-  const findHits = createMatcher(terms);
   const excerpt = excerptOf(remark, findHits);
   const affiliation = formatAffiliation(remark);
   return (

@@ -55,7 +55,7 @@ export default function RemarkList({
           onUnfold={() => setUnfolded(new Set([...unfolded, ...calls.map(({ speechId }) => speechId)]))}
         />
       ) : (
-        <RemarkCard remark={remark} terms={terms} unread={unread?.get(remark.speechId)} />
+        <RemarkCard remark={remark} terms={terms} findHits={findHits} unread={unread?.get(remark.speechId)} />
       )}
     </View>
   );

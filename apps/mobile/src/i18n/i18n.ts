@@ -1,7 +1,7 @@
 import type { Language } from '@parliament/minutes/backend';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import mapValues from 'lodash/mapValues.js';
+import { deviceLanguages } from './device-languages';
 import alerts from './strings/alerts';
 import archive from './strings/archive';
 import common from './strings/common';
@@ -33,8 +33,8 @@ declare module 'i18next' {
   }
 }
 
-const preferred = getLocales().find(({ languageCode }) => languageCode === 'ja' || languageCode === 'en');
-export const language: Language = preferred?.languageCode === 'ja' ? 'ja' : 'en';
+const preferred = deviceLanguages.find((tag) => /^(ja|en)\b/.test(tag));
+export const language: Language = preferred?.startsWith('ja') ? 'ja' : 'en';
 
 const i18n = createInstance();
 void i18n.init({

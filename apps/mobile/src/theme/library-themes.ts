@@ -1,16 +1,16 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PaperDefaults, type MD3Theme } from 'react-native-paper';
 import type { Scheme } from './styles';
 import { fonts, palettes } from './tokens';
 
 export function paperTheme(scheme: Scheme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = palettes[scheme];
   return {
-    ...base,
+    ...PaperDefaults,
+    dark: scheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...PaperDefaults.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       background: colors.page,

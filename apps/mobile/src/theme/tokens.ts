@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 // Every text colour here has a contrast of at least 4.5 on the grounds it is used on.
 const light = {
@@ -67,7 +67,11 @@ const dark: Colors = {
 
 export const palettes = { light, dark };
 
-export const fonts = { regular: 'NotoSansJP_400Regular', bold: 'NotoSansJP_700Bold' } as const;
+export const FONT_NAMES = { regular: 'NotoSansJP_400Regular', bold: 'NotoSansJP_700Bold' } as const;
+
+// A browser would otherwise draw in a serif until the font arrives.
+const FALLBACK = Platform.OS === 'web' ? ', sans-serif' : '';
+export const fonts = { regular: FONT_NAMES.regular + FALLBACK, bold: FONT_NAMES.bold + FALLBACK };
 
 const sized = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({
   fontFamily,
