@@ -1,6 +1,6 @@
 import type { Follow, Row } from '@parliament/minutes/following';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFollowedRemarks } from '@/hooks/useFollowedRemarks';
 import { useSteadyList } from '@/hooks/useSteadyList';
@@ -18,10 +18,19 @@ interface Props {
   isOnlyNew: boolean;
   onShowOnlyNew: (isOnlyNew: boolean) => void;
   header?: ReactElement;
+  /** Other remarks to show for now. The list and its header stay mounted. */
+  instead?: Pick<ComponentProps<typeof RemarkList>, 'remarks' | 'paging' | 'empty' | 'onRefresh'>;
 }
 
 /** The remarks of one follow or many, with what is new. Give it a new `key` to start again from the top. */
-export default function FeedList({ follows, terms, isOnlyNew, onShowOnlyNew, header }: Props): ReactElement {
+export default function FeedList({
+  follows,
+  terms,
+  isOnlyNew,
+  onShowOnlyNew,
+  header,
+  instead,
+}: Props): ReactElement {
   const list = useRef<FlashListRef<Row>>(null);
   const { remarks, unread, paging } = useFollowedRemarks(follows, isOnlyNew);
   const steady = useSteadyList(remarks);
@@ -37,10 +46,11 @@ export default function FeedList({ follows, terms, isOnlyNew, onShowOnlyNew, hea
         refreshing={false}
         onRefresh={() => void feed.refresh()}
         header={header}
+        {...instead}
       />
       {/* Below the list, so that its coming and going moves no row. */}
-      <NewsBar unread={unread} isOnlyNew={isOnlyNew} onShowOnlyNew={onShowOnlyNew} />
-      {steady.held > 0 && (
+      {!instead && <NewsBar unread={unread} isOnlyNew={isOnlyNew} onShowOnlyNew={onShowOnlyNew} />}
+      {!instead && steady.held > 0 && (
         <Button
           testID="held-back"
           icon="arrow-up"

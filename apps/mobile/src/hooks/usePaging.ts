@@ -21,6 +21,8 @@ export interface Pager {
   key: string;
   /** How many rows the list can show right now. */
   countRows: () => number;
+  /** How many rows a load should add, if not `ENOUGH_ROWS`. */
+  rowsPerLoad?: number;
   /** Resolves to false when there was no page to read. */
   readPage: (signal: AbortSignal) => Promise<boolean>;
 }
@@ -69,6 +71,6 @@ export function usePaging(pager: Pager, hasMore: boolean, isShort: boolean): Pag
     hasMore,
     isLoading: isCurrent && status.isLoading,
     failure: isCurrent ? status.failure : null,
-    loadMore: () => load(pager.countRows() + ENOUGH_ROWS),
+    loadMore: () => load(pager.countRows() + (pager.rowsPerLoad ?? ENOUGH_ROWS)),
   };
 }

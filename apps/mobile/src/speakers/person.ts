@@ -1,0 +1,24 @@
+import type { SpeakerMatch } from '@parliament/minutes/search';
+import { create } from 'zustand';
+import type { SpeakerDetails } from '@/store/follows';
+
+/** What a row or a profile shows. The date is unknown until a remark has loaded. */
+export type Person = Omit<SpeakerMatch, 'date'> & { date?: string };
+
+/** Lets a profile show its header before its first answer. */
+export const useTappedSpeaker = create<{ match?: SpeakerMatch }>(() => ({}));
+
+export function personOf(name: string, stored?: SpeakerDetails): Person {
+  return {
+    speaker: name,
+    speakerReading: stored?.nameReading ?? null,
+    group: stored?.lastGroup ?? null,
+    position: stored?.lastPosition ?? null,
+    role: null,
+    houses: stored?.houses ?? [],
+  };
+}
+
+export function detailsOf({ speaker, speakerReading, group, position, houses }: Person): SpeakerDetails {
+  return { name: speaker, nameReading: speakerReading, lastGroup: group, lastPosition: position, houses };
+}
