@@ -8,6 +8,8 @@ const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u200b-\u200f\u202a-\u
 // A keyboard adds one to pick a glyph of 辻 or 葛. The minutes have none.
 const VARIATION_SELECTOR = /[\ufe00-\ufe0f]|\udb40[\udd00-\uddef]/g;
 const DASH_IN_LATIN = /([a-z\d])[-‐−―](?=[a-z\d])/gi;
+// Set upright in one square of the vertical text, these stay narrow: Ｇ20 and Ｆ35, but Ｇ７ and Ｃ１３０.
+const LETTER_AND_TWO_DIGITS = /([Ａ-Ｚａ-ｚ])([０-９]{2})(?![０-９])/g;
 
 // The library is not known to fold case, so these are sent as the minutes write them.
 const MIXED_CASE_SPELLINGS = [
@@ -70,7 +72,8 @@ function spellLatin(word: string): string {
 /** The form to search for: the minutes write Latin letters, digits and signs full-width, and a hyphen as ―. */
 export function toMinutesForm(typed: string): string {
   const narrow = toHalfWidth(tidyTerm(typed)).replace(DASH_IN_LATIN, '$1―');
-  return toFullWidth(narrow.replace(/[a-z]+(―[a-z]+)*/gi, spellLatin));
+  const wide = toFullWidth(narrow.replace(/[a-z]+(―[a-z]+)*/gi, spellLatin));
+  return wide.replace(LETTER_AND_TWO_DIGITS, (_, letter, digits) => letter + toHalfWidth(digits));
 }
 
 /** The library stores names without spaces, and reads a space as OR. */
