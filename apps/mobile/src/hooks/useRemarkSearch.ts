@@ -13,6 +13,7 @@ import { changeCachedQuery, readCachedQuery, useCachedQuery } from './useCachedQ
 import { ENOUGH_ROWS, usePaging, type Paging } from './usePaging';
 
 const trailsSchema = z.array(trailSchema);
+const everyRemark = (): boolean => true;
 
 export interface RemarkSearch {
   remarks: Remark[];
@@ -36,6 +37,8 @@ async function firstPages(
 export function useRemarkSearch(
   queries: readonly RemarkQuery[],
   direction: Direction = 'newest',
+  /** For a condition that the source cannot apply exactly. */
+  isWanted: (remark: Remark) => boolean = everyRemark,
 ): RemarkSearch {
   const key = `remarks/${direction}/${JSON.stringify(queries)}`;
   const first = useCachedQuery({
@@ -44,7 +47,8 @@ export function useRemarkSearch(
     fetch: (signal) => firstPages(queries, direction, signal),
     isEnabled: queries.length > 0,
   });
-  const { remarks, hasMore } = mergeTrails(first.data ?? [], direction);
+  const { remarks: merged, hasMore } = mergeTrails(first.data ?? [], direction);
+  const remarks = merged.filter(isWanted);
   const held = (): Trail[] => readCachedQuery<Trail[]>(key) ?? [];
 
   async function readPage(signal: AbortSignal): Promise<boolean> {
@@ -55,7 +59,7 @@ export function useRemarkSearch(
     return true;
   }
 
-  const countRows = (): number => mergeTrails(held(), direction).remarks.length;
+  const countRows = (): number => mergeTrails(held(), direction).remarks.filter(isWanted).length;
   const more = usePaging(
     { key, countRows, readPage },
     hasMore,

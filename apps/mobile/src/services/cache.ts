@@ -13,3 +13,7 @@ export const cache = createCache({
   budgetBytes: CACHE_BUDGET_BYTES,
   onFull: once(() => showToast(t('cacheFull'))),
 });
+
+/** Keys that start with this are never evicted. It is for small answers that cost many requests. */
+export const KEPT_PREFIX = 'kept/';
+cache.protect((key) => key.startsWith(KEPT_PREFIX));
