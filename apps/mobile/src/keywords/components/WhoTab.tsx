@@ -1,0 +1,83 @@
+import { FACETS, isOvercounted, type Narrowing } from '@parliament/minutes/themes';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import AppText from '@/components/AppText';
+import Button from '@/components/Button';
+import Card from '@/components/Card';
+import FailureNote from '@/components/FailureNote';
+import Loading from '@/components/Loading';
+import type { RemarkSearch } from '@/hooks/useRemarkSearch';
+import { formatCount, formatDay, joinDetails } from '@/i18n/format';
+import { t } from '@/i18n/i18n';
+import { space } from '@/theme/tokens';
+import { formatRange } from '../labels';
+import ShareChart from './ShareChart';
+
+interface Props {
+  wordings: readonly string[];
+  /** Newest first. */
+  search: RemarkSearch;
+  narrowing: Narrowing;
+  onNarrow: (narrowing: Narrowing) => void;
+  empty: ReactElement;
+}
+
+export default function WhoTab({ wordings, search, narrowing, onNarrow, empty }: Props): ReactElement {
+  const { remarks, trails = [], paging } = search;
+  const [newest, oldest] = [remarks[0], remarks.at(-1)];
+  const isPartial = trails.some(({ next }) => next);
+  const totals = trails.map(({ total }, index) => `${wordings[index]} ${formatCount(total)}`);
+
+  const status = paging.isLoading ? (
+    <Loading />
+  ) : paging.failure ? (
+    <FailureNote failure={paging.failure} onRetry={paging.loadMore} />
+  ) : (
+    paging.hasMore && <Button look="link" label={t('keywords:coverMore')} onPress={paging.loadMore} />
+  );
+
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
+      {newest && oldest ? (
+        <>
+          <Card testID="coverage" kind="inner" style={styles.coverage}>
+            <AppText variant="detailBold" color="heading">
+              {t(isPartial ? 'keywords:coversSome' : 'keywords:coversAll', {
+                count: remarks.length,
+                number: formatCount(remarks.length),
+                dates: formatRange(formatDay(oldest.date), formatDay(newest.date)),
+              })}
+            </AppText>
+            {isPartial && (
+              <AppText variant="detail" color="label">
+                {t(isOvercounted(narrowing) ? 'keywords:outOfAtMost' : 'keywords:outOf', {
+                  totals: joinDetails(...totals),
+                })}
+                {totals.length > 1 && `\n${t('keywords:overlap')}`}
+              </AppText>
+            )}
+            <AppText variant="caption" color="muted">
+              {t('keywords:whoHint')}
+            </AppText>
+            {status}
+          </Card>
+          {FACETS.map((facet) => (
+            <ShareChart
+              key={facet}
+              facet={facet}
+              remarks={remarks}
+              onNarrow={(share) => onNarrow({ ...narrowing, ...share })}
+            />
+          ))}
+        </>
+      ) : (
+        status || empty
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
+  coverage: { gap: space.xs },
+});
