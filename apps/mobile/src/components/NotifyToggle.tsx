@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native-paper';
+import { useNotifyObstacle } from '@/hooks/useNotifyObstacle';
+import { t } from '@/i18n/i18n';
+import { askPermission } from '@/store/device';
 import { setNotify } from '@/store/follows';
+import Toggle from './Toggle';
 
 interface Props {
   follow: { id: string; notify: boolean };
@@ -9,12 +12,19 @@ interface Props {
 }
 
 export default function NotifyToggle({ follow, name }: Props): ReactElement {
+  const obstacle = useNotifyObstacle();
+
+  async function change(notify: boolean): Promise<void> {
+    if (!notify || (await askPermission())) await setNotify(follow.id, notify);
+  }
+
   return (
-    <Switch
+    <Toggle
       testID="notify-toggle"
-      aria-label={name}
-      value={follow.notify}
-      onValueChange={(notify) => void setNotify(follow.id, notify)}
+      label={t('alerts:toggle', { name })}
+      isOn={follow.notify}
+      disabled={obstacle !== null}
+      onChange={(notify) => void change(notify)}
     />
   );
 }

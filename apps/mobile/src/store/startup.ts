@@ -1,10 +1,13 @@
 import { create } from 'zustand';
 import type { LoadOutcome } from '@/services/saved-value';
+import { startAlerts } from './alerts';
+import { savedDevice } from './device';
 import { savedReadState, startFeed } from './feed';
 import { savedFollows } from './follows';
+import { startSummaries } from './summaries';
 
-const SAVED = [savedFollows, savedReadState];
-const SERVICES = [startFeed];
+const SAVED = [savedFollows, savedReadState, savedDevice];
+const SERVICES = [startFeed, startAlerts, startSummaries];
 
 export const useStartup = create<{ status: 'idle' | 'loading' | LoadOutcome }>(() => ({ status: 'idle' }));
 

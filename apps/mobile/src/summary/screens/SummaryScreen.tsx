@@ -1,6 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import Screen from '@/components/Screen';
+import Button from '@/components/Button';
+import Loading from '@/components/Loading';
+import Sheet from '@/components/Sheet';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { t } from '@/i18n/i18n';
+import MissingSummary from '../components/MissingSummary';
+import ReadySummary from '../components/ReadySummary';
+import { useSummary } from '../hooks/useSummary';
 
-export default function SummaryScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+export default function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): ReactElement | null {
+  const { issueId } = route.params;
+  const state = useSummary(issueId);
+  // A sheet covers every tab, and a tapped notification can change the tab under it.
+  if (!useIsFocused()) return null;
+
+  const close = (): void => navigation.goBack();
+  const decisions = { issueId, show: 'decisions' } as const;
+  return (
+    <Sheet
+      testID="summary-sheet"
+      title={t('summary:title')}
+      onClose={close}
+      footer={state?.summary && <Button label={t('summary:viewSource')} onPress={close} />}
+    >
+      {!state ? (
+        <Loading />
+      ) : state.summary ? (
+        <ReadySummary
+          {...state}
+          summary={state.summary}
+          onShowDecisions={() => navigation.popTo('Meeting', decisions)}
+        />
+      ) : (
+        <MissingSummary {...state} issueId={issueId} />
+      )}
+    </Sheet>
+  );
 }

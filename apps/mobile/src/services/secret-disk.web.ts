@@ -1,0 +1,1 @@
+export { disk as secretDisk } from './disk';
