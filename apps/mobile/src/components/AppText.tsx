@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useColors } from '@/theme/styles';
 import { textStyles, type ColorName } from '@/theme/tokens';
@@ -6,6 +6,7 @@ import { textStyles, type ColorName } from '@/theme/tokens';
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
   color?: ColorName;
+  ref?: Ref<Text>;
 }
 
 export default function AppText({

@@ -10,7 +10,8 @@ export type Routes = {
   Keywords: undefined;
   Keyword: { term: string };
   Archive: undefined;
-  Meeting: { issueId: string; speechOrder?: number };
+  /** `show: 'decisions'` opens the outline at what was decided. */
+  Meeting: { issueId: string; speechOrder?: number; show?: 'decisions' };
   Reading: undefined;
   Summary: { issueId: string };
   Settings: undefined;

@@ -71,12 +71,13 @@ function chosenWords(remark: Remark, chosen: ReadonlySet<number>, omission: stri
 
 /**
  * Text to copy or share. `sentences` are indexes into `splitSentences(remark)`, in any order; with none,
- * the whole remark is cited.
+ * the whole remark is cited. `otherSource` takes the place of the library's link and credit.
  */
 export function citationOf(
   remark: Remark,
   language: CitationLanguage,
   sentences: Iterable<number> = [],
+  otherSource?: string,
 ): string {
   const wording = WORDINGS[language];
   const excerpt = chosenWords(remark, new Set(sentences), wording.omission);
@@ -88,7 +89,6 @@ export function citationOf(
     '',
     ...(isFrontMatter(remark) ? [] : [wording.speaker(remark.speaker, post)]),
     wording.meeting(remark),
-    officialUrl(remark),
-    wording.source(excerpt !== null),
+    ...(otherSource ? [otherSource] : [officialUrl(remark), wording.source(excerpt !== null)]),
   ].join('\n');
 }

@@ -11,5 +11,5 @@ export type { Pairing } from './pairing.ts';
 export * from './sentences.ts';
 export * from './sides.ts';
 export * from './standing.ts';
-export { turnAt, type Turn } from './turns.ts';
+export { turnAt, turnsOf, type Turn } from './turns.ts';
 export * from './typeset.ts';

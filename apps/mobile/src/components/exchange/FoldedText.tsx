@@ -6,7 +6,7 @@ import { formatCount } from '@/i18n/format';
 import { t } from '@/i18n/i18n';
 import { space } from '@/theme/tokens';
 import Disclosure from './Disclosure';
-import TextBlock from './TextBlock';
+import TextBlock from '@/components/typeset/TextBlock';
 
 export interface Folding {
   unfolded: readonly string[];

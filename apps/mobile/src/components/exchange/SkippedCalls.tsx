@@ -8,7 +8,7 @@ import { t } from '@/i18n/i18n';
 import { space } from '@/theme/tokens';
 import Disclosure from './Disclosure';
 import type { Folding } from './FoldedText';
-import TextBlock from './TextBlock';
+import TextBlock from '@/components/typeset/TextBlock';
 
 export default function SkippedCalls({
   calls,

@@ -1,0 +1,70 @@
+import type { Span } from '@parliament/minutes';
+import { piecesOf, type Block, type BlockPiece } from '@parliament/minutes/reading';
+import type { ReactElement, ReactNode } from 'react';
+import { Text, View } from 'react-native';
+import AppText from '@/components/AppText';
+import { themedStyles } from '@/theme/styles';
+import { fonts, space } from '@/theme/tokens';
+
+const PROSE = {
+  card: { variant: 'body', color: 'body' },
+  bubble: { variant: 'reading', color: 'body' },
+  note: { variant: 'excerpt', color: 'excerpt' },
+} as const;
+
+export type TextLook = keyof typeof PROSE;
+
+interface Props {
+  block: Block;
+  hits: readonly Span[];
+  look?: TextLook;
+  /** The offset of the hit that the reader has stepped to. */
+  currentHit?: number;
+  textRef?: (text: Text | null) => void;
+}
+
+export default function TextBlock({ block, hits, look = 'card', currentHit, textRef }: Props): ReactElement {
+  const styles = useStyles();
+  if (block.kind === 'rule') return <View style={styles.rule} />;
+
+  const draw = ({ start, text, hit, isNote }: BlockPiece): ReactNode => {
+    if (!hit && !isNote) return text;
+    const isCurrent = hit !== null && hit.start === currentHit;
+    return (
+      <Text
+        key={start}
+        testID={hit ? 'hit' : undefined}
+        {...(isCurrent && { 'aria-current': true })}
+        style={hit ? [styles.hit, isCurrent && styles.currentHit] : styles.note}
+      >
+        {text}
+      </Text>
+    );
+  };
+  const { variant, color } =
+    block.kind === 'paragraph' ? PROSE[look] : ({ variant: 'detail', color: 'label' } as const);
+  return (
+    <AppText
+      ref={textRef}
+      variant={variant}
+      color={color}
+      style={(block.kind === 'direction' || block.kind === 'time') && styles.apart}
+    >
+      {piecesOf(block, hits).map(draw)}
+    </AppText>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  rule: {
+    height: 1,
+    marginVertical: space.xs,
+    marginHorizontal: space.xxl,
+    backgroundColor: colors.inputBorder,
+    opacity: 0.4,
+  },
+  apart: { textAlign: 'center' },
+  note: { color: colors.label },
+  hit: { backgroundColor: colors.hit, color: colors.heading, fontFamily: fonts.bold },
+  currentHit: { backgroundColor: colors.currentHit, textDecorationLine: 'underline' },
+}));
