@@ -32,3 +32,21 @@ test("folds a followed chair's calls, and unfolds them on a tap", async ({ app, 
   await calls.click();
   await expect.poll(() => cardsOnScreen(page)).toContain(firstCall);
 });
+
+test('loses no follow when the app is open in two tabs', async ({ app, page, context }) => {
+  const other = await context.newPage();
+  await app.open('/keywords');
+  await other.goto(`${app.url}/keywords`);
+  await expect(shown(page, 'keyword-input')).toBeVisible();
+  for (const [tab, term] of [
+    [other, '年金'],
+    [page, '消費税'],
+  ]) {
+    await shown(tab, 'keyword-input').fill(term);
+    await shown(tab, 'keyword-input').press('Enter');
+    await expect(shown(tab, 'notify-toggle')).toHaveCount(term === '年金' ? 1 : 2);
+  }
+  await app.open('/timeline');
+  await expect(shown(page, 'chip-年金')).toBeVisible();
+  await expect(shown(page, 'chip-消費税')).toBeVisible();
+});

@@ -33,7 +33,7 @@ export default function FeedList({
 }: Props): ReactElement {
   const list = useRef<FlashListRef<Row>>(null);
   const { remarks, unread, paging } = useFollowedRemarks(follows, isOnlyNew);
-  const steady = useSteadyList(remarks);
+  const steady = useSteadyList(remarks, follows.length);
   return (
     <View style={styles.fill}>
       <RemarkList

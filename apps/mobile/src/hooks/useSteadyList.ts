@@ -14,18 +14,17 @@ export interface SteadyList {
 }
 
 /** Keeps a list that is being refreshed from moving under a reader who has scrolled into it. */
-export function useSteadyList(latest: readonly Remark[]): SteadyList {
+export function useSteadyList(latest: readonly Remark[], followCount: number): SteadyList {
   // Not React state: scrolling must not render the list.
   const [view] = useState(() => createStore<{ isAtTop: boolean; last?: Remark }>(() => ({ isAtTop: true })));
-  const [shown, setShown] = useState({ latest, remarks: latest, held: 0, isWhole: true });
+  const whole = { latest, followCount, remarks: latest, held: 0, isWhole: true };
+  const [shown, setShown] = useState(whole);
 
   if (shown.latest !== latest) {
     const { isAtTop, last } = view.getState();
-    setShown(
-      isAtTop || !last
-        ? { latest, remarks: latest, held: 0, isWhole: true }
-        : { latest, ...holdAbove(shown.remarks, latest, last), isWhole: false },
-    );
+    // The remarks of a follow that was removed go at once.
+    const isFree = isAtTop || !last || followCount < shown.followCount;
+    setShown(isFree ? whole : { ...whole, ...holdAbove(shown.remarks, latest, last), isWhole: false });
   }
 
   return {

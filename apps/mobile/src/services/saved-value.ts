@@ -25,6 +25,8 @@ export interface SavedValue<Value> {
   store: StoreApi<Value>;
   /** Changes nothing on disk. Call it again to retry. */
   load(): Promise<LoadOutcome>;
+  /** Takes in what another copy of the app has saved, so that the next write does not undo it. */
+  reload(): Promise<void>;
   /** Shows at once and resolves to whether it was saved. Before loading has succeeded, it waits. */
   update(change: (value: Value) => Value): Promise<boolean>;
   /** Moves an unreadable value to a key of its own, so that the next load starts empty. */
@@ -85,6 +87,10 @@ export function createSavedValue<Value>(options: SavedValueOptions<Value>): Save
       isLoaded = true;
       waiting.splice(0).forEach((resume) => resume());
       return 'ready';
+    },
+    async reload() {
+      const found = await saving.then(read).catch(() => undefined);
+      if (isLoaded && typeof found === 'object') store.setState((saved = found.value), true);
     },
     async update(change) {
       if (!isLoaded) await new Promise<void>((resume) => waiting.push(resume));

@@ -1,6 +1,7 @@
 import { t } from '@/i18n/i18n';
 import { cache } from '@/services/cache';
 import { disk } from '@/services/disk';
+import { onWrittenElsewhere } from '@/services/disk-changes';
 import { createSavedValue, type SavedValue, type SavedValueOptions } from '@/services/saved-value';
 import { STORAGE_PREFIX } from '@/services/settings';
 import { showToast } from '@/services/toast';
@@ -9,11 +10,14 @@ type Format<Value> = Pick<SavedValueOptions<Value>, 'schema' | 'initial' | 'migr
 
 /** Declares one piece of the reader's own data. List it in `startup.ts`, which loads them all. */
 export function defineSaved<Value>(name: string, format: Format<Value>): SavedValue<Value> {
-  return createSavedValue({
+  const key = `${STORAGE_PREFIX}${name}`;
+  const saved = createSavedValue({
     ...format,
     disk,
-    key: `${STORAGE_PREFIX}${name}`,
+    key,
     makeRoom: cache.makeRoom,
     onLost: () => showToast(t('notSaved')),
   });
+  onWrittenElsewhere(key, () => void saved.reload());
+  return saved;
 }
