@@ -8,6 +8,7 @@ import { joinDetails } from '@/i18n/format';
 import { t } from '@/i18n/i18n';
 import { useFeed } from '@/store/feed';
 import { useColors } from '@/theme/styles';
+import { usePreloadedScreens } from './deferred-screens';
 import SharedStack from './SharedStack';
 
 const Tab = createBottomTabNavigator<Tabs>();
@@ -22,6 +23,7 @@ const LOOKS = {
 } as const satisfies Record<TabRoot, { icon: IconName; title: string }>;
 
 export default function AppTabs(): ReactElement {
+  usePreloadedScreens();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const follows = useFeed((state) => state.follows);

@@ -1,10 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import ArchiveScreen from '@/archive/screens/ArchiveScreen';
 import NotFound from '@/components/NotFound';
 import type { Routes, TabRoot } from '@/hooks/useAppNavigation';
-import KeywordScreen from '@/keywords/screens/KeywordScreen';
-import KeywordsScreen from '@/keywords/screens/KeywordsScreen';
 import MeetingScreen from '@/meeting/screens/MeetingScreen';
 import ReadingScreen from '@/meeting/screens/ReadingScreen';
 import SettingsScreen from '@/settings/screens/SettingsScreen';
@@ -12,6 +9,7 @@ import SpeakerScreen from '@/speakers/screens/SpeakerScreen';
 import SpeakersScreen from '@/speakers/screens/SpeakersScreen';
 import SummaryScreen from '@/summary/screens/SummaryScreen';
 import TimelineScreen from '@/timeline/screens/TimelineScreen';
+import { ArchiveScreen, KeywordScreen, KeywordsScreen } from './deferred-screens';
 
 const Stack = createNativeStackNavigator<Routes>();
 

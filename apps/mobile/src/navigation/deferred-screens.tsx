@@ -1,0 +1,4 @@
+export * from './heavy-screens';
+
+/** A phone has every screen in its bundle already. */
+export function usePreloadedScreens(): void {}
