@@ -63,7 +63,7 @@ export default function KeywordRow({ keyword }: { keyword: FollowedKeyword }): R
         </View>
       )}
     >
-      <Card testID={`keyword-${term}`} style={styles.card}>
+      <Card testID={`keyword-row-${term}`} style={styles.card}>
         <Tappable
           onPress={() => !isSwiping.current && navigation.push('Keyword', { term })}
           style={styles.line}

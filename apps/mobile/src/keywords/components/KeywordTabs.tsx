@@ -15,6 +15,7 @@ import TextTabs from '@/components/TextTabs';
 import { useRemarkSearch } from '@/hooks/useRemarkSearch';
 import { t } from '@/i18n/i18n';
 import { useFeed } from '@/store/feed';
+import FollowedWho from './FollowedWho';
 import NarrowingBar from './NarrowingBar';
 import NothingFits from './NothingFits';
 import TrendTab, { type TrendView } from './TrendTab';
@@ -41,11 +42,11 @@ export default function KeywordTabs({ wordings, follow }: Props): ReactElement {
     yearsBack: 0,
   });
 
-  const fed = tab === 'remarks' && order === 'newest' && !isNarrowed(narrowing) ? follow : undefined;
+  const direction = tab === 'who' ? 'newest' : order;
+  // The feed already holds a followed keyword's newest remarks.
+  const fed = direction === 'newest' && !isNarrowed(narrowing) ? follow : undefined;
   const queries = tab === 'trend' || fed ? [] : narrowedQueries(wordings, narrowing, todayInJapan());
-  const search = useRemarkSearch(queries, tab === 'who' ? 'newest' : order, (remark) =>
-    fitsNarrowing(narrowing, remark),
-  );
+  const search = useRemarkSearch(queries, direction, (remark) => fitsNarrowing(narrowing, remark));
   const tracks = useFeed((state) => state.tracks);
   const known = follow ? tracksOf(tracks, [follow]).flatMap(({ remarks }) => remarks) : search.remarks;
 
@@ -56,6 +57,7 @@ export default function KeywordTabs({ wordings, follow }: Props): ReactElement {
 
   const listKey = JSON.stringify([narrowing, order]);
   const empty = <NothingFits onClear={isNarrowed(narrowing) ? () => setNarrowing({}) : undefined} />;
+  const who = { wordings, narrowing, onNarrow: read, empty };
   return (
     <>
       <TextTabs
@@ -71,7 +73,7 @@ export default function KeywordTabs({ wordings, follow }: Props): ReactElement {
           order={tab === 'remarks' ? { direction: order, onChange: setOrder } : undefined}
         />
       )}
-      {fed && (
+      {tab === 'remarks' && fed && (
         <FeedList
           key={String(isOnlyNew)}
           follows={[fed]}
@@ -98,14 +100,14 @@ export default function KeywordTabs({ wordings, follow }: Props): ReactElement {
           onOpenMonth={(month) => read({ period: { from: month, until: month } })}
         />
       )}
-      {tab === 'who' && (
+      {tab === 'who' && fed && <FollowedWho {...who} follow={fed} />}
+      {tab === 'who' && !fed && (
         <WhoTab
           key={listKey}
-          wordings={wordings}
-          search={search}
-          narrowing={narrowing}
-          onNarrow={read}
-          empty={empty}
+          {...who}
+          remarks={search.remarks}
+          paging={search.paging}
+          totals={search.trails?.map(({ total }) => total) ?? []}
         />
       )}
     </>

@@ -10,6 +10,7 @@ import TextField from '@/components/TextField';
 import { formatHouse } from '@/i18n/format';
 import { t } from '@/i18n/i18n';
 import { useIsOnline } from '@/store/network';
+import ChipCloud from './ChipCloud';
 
 const MOST_NAMES = 12;
 const LONGEST_NAME = 60;
@@ -88,9 +89,8 @@ export default function NarrowingSheet({ narrowing, known, onApply, onClose }: P
       <AppText variant="label" color="label">
         {t('keywords:house')}
       </AppText>
-      <ChipRow
+      <ChipCloud
         chips={[undefined, ...HOUSES].map((choice) => ({
-          id: choice ?? '',
           label: choice ? formatHouse(choice) : t('keywords:anyHouse'),
           isSelected: choice === house,
           onPress: () => setHouse(choice),

@@ -91,6 +91,7 @@ const useStyles = themedStyles((colors) => ({
     flex: 1,
     alignSelf: 'stretch',
     justifyContent: 'center',
+    paddingVertical: space.sm,
     borderLeftWidth: 1,
     borderColor: colors.border,
   },

@@ -1,3 +1,4 @@
+import type { Remark } from '@parliament/minutes';
 import { FACETS, isOvercounted, type Narrowing } from '@parliament/minutes/themes';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -6,27 +7,41 @@ import Button from '@/components/Button';
 import Card from '@/components/Card';
 import FailureNote from '@/components/FailureNote';
 import Loading from '@/components/Loading';
-import type { RemarkSearch } from '@/hooks/useRemarkSearch';
+import type { Paging } from '@/hooks/usePaging';
 import { formatCount, formatDay, joinDetails } from '@/i18n/format';
 import { t } from '@/i18n/i18n';
 import { space } from '@/theme/tokens';
 import { formatRange } from '../labels';
 import ShareChart from './ShareChart';
 
-interface Props {
+export interface WhoProps {
   wordings: readonly string[];
-  /** Newest first. */
-  search: RemarkSearch;
   narrowing: Narrowing;
   onNarrow: (narrowing: Narrowing) => void;
   empty: ReactElement;
 }
 
-export default function WhoTab({ wordings, search, narrowing, onNarrow, empty }: Props): ReactElement {
-  const { remarks, trails = [], paging } = search;
+interface Props extends WhoProps {
+  /** Newest first. */
+  remarks: readonly Remark[];
+  paging: Paging;
+  /** The source's count for each wording, where known. */
+  totals: readonly (number | undefined)[];
+}
+
+export default function WhoTab({
+  wordings,
+  remarks,
+  paging,
+  totals,
+  narrowing,
+  onNarrow,
+  empty,
+}: Props): ReactElement {
   const [newest, oldest] = [remarks[0], remarks.at(-1)];
-  const isPartial = trails.some(({ next }) => next);
-  const totals = trails.map(({ total }, index) => `${wordings[index]} ${formatCount(total)}`);
+  const outOf = wordings.map(
+    (wording, index) => `${wording} ${totals[index] === undefined ? '…' : formatCount(totals[index])}`,
+  );
 
   const status = paging.isLoading ? (
     <Loading />
@@ -42,18 +57,20 @@ export default function WhoTab({ wordings, search, narrowing, onNarrow, empty }:
         <>
           <Card testID="coverage" kind="inner" style={styles.coverage}>
             <AppText variant="detailBold" color="heading">
-              {t(isPartial ? 'keywords:coversSome' : 'keywords:coversAll', {
+              {t(paging.hasMore ? 'keywords:coversSome' : 'keywords:coversAll', {
                 count: remarks.length,
                 number: formatCount(remarks.length),
-                dates: formatRange(formatDay(oldest.date), formatDay(newest.date)),
               })}
             </AppText>
-            {isPartial && (
+            <AppText variant="detail" color="label">
+              {formatRange(formatDay(oldest.date), formatDay(newest.date))}
+            </AppText>
+            {paging.hasMore && (
               <AppText variant="detail" color="label">
                 {t(isOvercounted(narrowing) ? 'keywords:outOfAtMost' : 'keywords:outOf', {
-                  totals: joinDetails(...totals),
+                  totals: joinDetails(...outOf),
                 })}
-                {totals.length > 1 && `\n${t('keywords:overlap')}`}
+                {outOf.length > 1 && `\n${t('keywords:overlap')}`}
               </AppText>
             )}
             <AppText variant="caption" color="muted">

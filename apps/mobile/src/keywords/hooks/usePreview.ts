@@ -36,7 +36,8 @@ function useHasRested(key: string): boolean {
 export function usePreview(wordings: readonly string[]): Preview {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const hasRested = useHasRested(wordings.join('\n'));
+  // Coming back online counts as a change, so that what failed is asked for again.
+  const hasRested = useHasRested(JSON.stringify([wordings, isOnline]));
   const results = useQueries(
     {
       subscribed: isFocused,
@@ -46,7 +47,7 @@ export function usePreview(wordings: readonly string[]): Preview {
           schema: pageSchema,
           fetch: (signal) => source.search({ words, size: SHOWN_REMARKS }, { signal }),
         }),
-        enabled: hasRested && isOnline,
+        enabled: hasRested,
       })),
     },
     queryClient,

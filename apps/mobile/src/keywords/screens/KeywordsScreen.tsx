@@ -40,7 +40,6 @@ export default function KeywordsScreen(): ReactElement {
   );
   const refresh = keywords.length > 0 && (
     <IconButton
-      testID="refresh"
       icon="refresh"
       label={t('refresh')}
       disabled={!isOnline}
