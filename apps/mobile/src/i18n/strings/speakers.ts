@@ -29,7 +29,7 @@ export default defineStrings(
     followToNotify: 'Tap the star to follow. Then you can turn on notifications.',
     remarks: 'Remarks',
     allRemarks: 'All',
-    themeField: 'Search this speaker’s remarks',
+    themeField: 'Search their remarks',
     themeTooLong: 'Search for at most {{most}} characters.',
     themeScope: 'All years, with the group and post held at the time.',
     noRemarksHint: 'The minutes have no remark under exactly this name.',

@@ -5,11 +5,11 @@ import Avatar from '@/components/Avatar';
 import Card from '@/components/Card';
 import NotifyHint from '@/components/NotifyHint';
 import NotifyToggle from '@/components/NotifyToggle';
-import { formatAffiliation, formatDay, formatHouse, joinDetails } from '@/i18n/format';
+import { formatAffiliation, formatDay } from '@/i18n/format';
 import { t } from '@/i18n/i18n';
 import { useFollows } from '@/store/follows';
 import { space, TOUCH_TARGET } from '@/theme/tokens';
-import { personOf, type Person } from '../person';
+import { formatHouses, personOf, type Person } from '../person';
 import SpeakerStar from './SpeakerStar';
 
 export default function ProfileCard({ name, latest }: { name: string; latest?: Person }): ReactElement {
@@ -18,7 +18,7 @@ export default function ProfileCard({ name, latest }: { name: string; latest?: P
   const facts = [
     [t('speakers:group'), person.group],
     [t('speakers:position'), formatAffiliation({ ...person, group: null })],
-    [t('speakers:house'), joinDetails(...person.houses.map(formatHouse))],
+    [t('speakers:house'), formatHouses(person)],
     [t('speakers:lastRemark'), person.date && formatDay(person.date)],
   ].filter(([, value]) => value);
 

@@ -6,10 +6,10 @@ import Card from '@/components/Card';
 import Pill from '@/components/Pill';
 import Tappable from '@/components/Tappable';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { formatAffiliation, formatDay, formatHouse, joinDetails } from '@/i18n/format';
+import { formatAffiliation, formatDay } from '@/i18n/format';
 import { t } from '@/i18n/i18n';
 import { space } from '@/theme/tokens';
-import { useTappedSpeaker, type Person } from '../person';
+import { formatHouses, useTappedSpeaker, type Person } from '../person';
 import SpeakerStar from './SpeakerStar';
 
 interface Props {
@@ -21,12 +21,9 @@ interface Props {
 
 export default function SpeakerRow({ person, unreadCount = 0, isLatest = true }: Props): ReactElement {
   const navigation = useAppNavigation();
-  const { speaker, speakerReading, houses, date } = person;
+  const { speaker, speakerReading, date } = person;
   const affiliation = formatAffiliation(person);
-  const lastSeen = joinDetails(
-    ...houses.map(formatHouse),
-    date && t(isLatest ? 'speakers:lastSpoke' : 'speakers:spoke', { date: formatDay(date) }),
-  );
+  const lastSeen = date && t(isLatest ? 'speakers:lastSpoke' : 'speakers:spoke', { date: formatDay(date) });
 
   function open(): void {
     useTappedSpeaker.setState({ match: date && isLatest ? { ...person, date } : undefined });
@@ -38,7 +35,7 @@ export default function SpeakerRow({ person, unreadCount = 0, isLatest = true }:
       <Tappable accessibilityHint={t('speakers:openProfile')} onPress={open} style={styles.person}>
         <Avatar name={speaker} size={48} />
         <View style={styles.text}>
-          <View style={styles.name}>
+          <View style={styles.line}>
             <AppText variant="heading" color="heading">
               {speaker}
             </AppText>
@@ -54,11 +51,13 @@ export default function SpeakerRow({ person, unreadCount = 0, isLatest = true }:
               {affiliation}
             </AppText>
           )}
-          {!!lastSeen && (
-            <AppText variant="caption" color="muted">
-              {lastSeen}
-            </AppText>
-          )}
+          <View style={styles.line}>
+            {[formatHouses(person), lastSeen].filter(Boolean).map((fact) => (
+              <AppText key={fact} variant="caption" color="muted">
+                {fact}
+              </AppText>
+            ))}
+          </View>
         </View>
       </Tappable>
       <SpeakerStar person={person} />
@@ -76,5 +75,5 @@ const styles = StyleSheet.create({
   },
   person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   text: { flex: 1 },
-  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });
