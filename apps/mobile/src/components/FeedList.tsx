@@ -19,7 +19,7 @@ interface Props {
   onShowOnlyNew: (isOnlyNew: boolean) => void;
   header?: ReactElement;
   /** Other remarks to show for now. The list and its header stay mounted. */
-  instead?: Pick<ComponentProps<typeof RemarkList>, 'remarks' | 'paging' | 'empty' | 'onRefresh'>;
+  instead?: Pick<ComponentProps<typeof RemarkList>, 'remarks' | 'paging' | 'empty'>;
 }
 
 /** The remarks of one follow or many, with what is new. Give it a new `key` to start again from the top. */

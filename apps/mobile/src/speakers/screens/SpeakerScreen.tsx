@@ -58,7 +58,7 @@ function Profile({ name }: { name: string }): ReactElement {
       isOnlyNew={isOnlyNew}
       onShowOnlyNew={setIsOnlyNew}
       header={header}
-      instead={searched ? { ...searched, empty, onRefresh: undefined } : undefined}
+      instead={searched ? { ...searched, empty } : undefined}
     />
   );
 }
