@@ -7,7 +7,7 @@ import AppText from './AppText';
 export default function Avatar({ name, size = 40 }: { name: string; size?: number }): ReactElement {
   const shape = { width: size, height: size, borderRadius: size / 4, backgroundColor: useColors().quiet };
   return (
-    <View aria-hidden style={[styles.avatar, shape]}>
+    <View testID="avatar" aria-hidden style={[styles.avatar, shape]}>
       <AppText
         variant="heading"
         color="label"

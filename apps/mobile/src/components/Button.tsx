@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import { useColors } from '@/theme/styles';
-import { radii, space, textStyles, TOUCH_TARGET } from '@/theme/tokens';
-import type { IconName } from './Icon';
+import { radii, space, TOUCH_TARGET } from '@/theme/tokens';
+import AppText from './AppText';
+import Icon, { type IconName } from './Icon';
 
 interface Props {
   label: string;
@@ -16,28 +17,52 @@ interface Props {
   testID?: string;
 }
 
-export default function Button({ label, look = 'main', style, ...rest }: Props): ReactElement {
+const LOOKS = {
+  main: { fill: 'primary', ink: 'onPrimary' },
+  quiet: { fill: 'border', ink: 'heading' },
+  link: { fill: null, ink: 'current' },
+} as const;
+
+/** Paper's own Button cuts its label to one line, which enlarged text outgrows. */
+export default function Button({ label, look = 'main', icon, style, ...rest }: Props): ReactElement {
   const colors = useColors();
+  const { fill } = LOOKS[look];
+  const ink = rest.disabled ? 'muted' : LOOKS[look].ink;
   return (
-    <PaperButton
+    <TouchableRipple
       {...rest}
+      borderless
+      accessibilityRole="button"
       accessibilityLabel={label}
-      mode={look === 'link' ? 'text' : 'contained'}
-      buttonColor={{ main: colors.primary, quiet: colors.border, link: undefined }[look]}
-      textColor={{ main: colors.onPrimary, quiet: colors.heading, link: colors.current }[look]}
-      compact={look === 'link'}
-      style={[styles.button, style]}
-      contentStyle={styles.content}
-      labelStyle={look === 'link' ? styles.linkLabel : styles.label}
+      rippleColor={`${colors[ink]}33`}
+      style={[
+        styles.button,
+        fill && [styles.filled, { backgroundColor: colors[rest.disabled ? 'quiet' : fill] }],
+        style,
+      ]}
     >
-      {label}
-    </PaperButton>
+      <>
+        {icon && <Icon name={icon} size={fill ? 18 : 16} color={ink} />}
+        <AppText variant={fill ? 'heading' : 'label'} color={ink} style={styles.label}>
+          {label}
+        </AppText>
+      </>
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radii.card, maxWidth: '100%' },
-  content: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
-  label: textStyles.heading,
-  linkLabel: { ...textStyles.label, marginHorizontal: space.sm },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    padding: space.sm,
+    borderRadius: radii.card,
+  },
+  filled: { paddingHorizontal: space.xl },
+  label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -52,11 +52,12 @@ export default function Chip({
 }
 
 const styles = StyleSheet.create({
-  chip: { borderRadius: radii.pill, borderWidth: 1 },
+  chip: { borderRadius: radii.pill, borderWidth: 1, maxWidth: '100%' },
   text: {
     ...textStyles.label,
     marginVertical: (TOUCH_TARGET - 22) / 2,
     minWidth: space.lg,
+    flexShrink: 1,
     textAlign: 'center',
   },
 });

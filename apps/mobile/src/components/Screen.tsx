@@ -43,6 +43,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   top: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: TOUCH_TARGET + space.sm,
@@ -51,5 +53,11 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1 },
   back: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingRight: space.sm },
-  actions: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    flexShrink: 1,
+    marginLeft: 'auto',
+  },
 });

@@ -12,12 +12,13 @@ const ABOVE_TAB_BAR = 72;
 
 function ToastNote({
   text1,
-  props: { action },
+  props,
   hide,
   isVisible,
 }: ToastConfigParams<{ action?: ToastAction }>): ReactElement | null {
   const styles = useStyles();
   if (!isVisible) return null;
+  const { action } = props;
   return (
     <View testID="toast" role="alert" style={styles.toast}>
       <AppText variant="excerpt" color="onPrimary" style={styles.text}>
@@ -43,7 +44,13 @@ const config = { note: (params: ToastConfigParams<{ action?: ToastAction }>) => 
 
 export default function Toasts(): ReactElement {
   return (
-    <Toast config={config} position="bottom" bottomOffset={ABOVE_TAB_BAR + useSafeAreaInsets().bottom} />
+    // Until the first toast, the default type would be drawn unseen: 340 wide, and a stop for the keyboard.
+    <Toast
+      config={config}
+      type="note"
+      position="bottom"
+      bottomOffset={ABOVE_TAB_BAR + useSafeAreaInsets().bottom}
+    />
   );
 }
 

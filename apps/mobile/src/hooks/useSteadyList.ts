@@ -3,6 +3,7 @@ import { holdAbove, type Row } from '@parliament/minutes/following';
 import type { FlashListProps } from '@shopify/flash-list';
 import { useState } from 'react';
 import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 const AT_TOP = 8;
 
@@ -20,7 +21,7 @@ export function useSteadyList(latest: readonly Remark[], followCount: number): S
   const whole = { latest, followCount, remarks: latest, held: 0, isWhole: true };
   const [shown, setShown] = useState(whole);
 
-  if (shown.latest !== latest) {
+  if (!shallow(shown.latest, latest)) {
     const { isAtTop, last } = view.getState();
     // The remarks of a follow that was removed go at once.
     const isFree = isAtTop || !last || followCount < shown.followCount;

@@ -1,6 +1,7 @@
 import type { Language } from '@parliament/minutes/backend';
 import { createInstance } from 'i18next';
 import mapValues from 'lodash/mapValues.js';
+import { Platform } from 'react-native';
 import { deviceLanguages } from './device-languages';
 import alerts from './strings/alerts';
 import archive from './strings/archive';
@@ -35,6 +36,8 @@ declare module 'i18next' {
 
 const preferred = deviceLanguages.find((tag) => /^(ja|en)\b/.test(tag));
 export const language: Language = preferred?.startsWith('ja') ? 'ja' : 'en';
+// A browser picks its voice and its kanji forms by this.
+if (Platform.OS === 'web') document.documentElement.lang = language;
 
 const i18n = createInstance();
 void i18n.init({

@@ -10,6 +10,7 @@ import { useFeed } from '@/store/feed';
 import { useColors } from '@/theme/styles';
 import { usePreloadedScreens } from './deferred-screens';
 import SharedStack from './SharedStack';
+import TabScene from './TabScene';
 
 const Tab = createBottomTabNavigator<Tabs>();
 
@@ -37,10 +38,14 @@ export default function AppTabs(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
+        // Five enlarged labels would each be cut to a letter or two.
+        tabBarAllowFontScaling: false,
         tabBarActiveTintColor: colors.current,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
-        tabBarLabelStyle: { lineHeight: 15 },
+        tabBarLabelPosition: 'below-icon',
+        // タイムライン needs its tab's padding too, on a small phone.
+        tabBarLabelStyle: { lineHeight: 15, marginHorizontal: -5, maxWidth: 96 },
         tabBarBadgeStyle: { backgroundColor: colors.current, color: colors.onCurrent, fontSize: 11 },
       }}
     >
@@ -61,7 +66,11 @@ export default function AppTabs(): ReactElement {
               ),
             }}
           >
-            {() => <SharedStack root={root} />}
+            {() => (
+              <TabScene>
+                <SharedStack root={root} />
+              </TabScene>
+            )}
           </Tab.Screen>
         );
       })}
