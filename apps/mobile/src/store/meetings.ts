@@ -6,6 +6,9 @@ import {
   type Remark,
   type RequestOptions,
 } from '@parliament/minutes';
+import maxBy from 'lodash/maxBy.js';
+import omit from 'lodash/omit.js';
+import range from 'lodash/range.js';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { cache } from '@/services/cache';
@@ -26,12 +29,23 @@ export const useMeetings = create<Partial<Record<string, MeetingPages>>>(() => (
 
 export const pageNumberOf = (speechOrder: number): number => Math.floor(speechOrder / PAGE_SIZE);
 export const pageCountOf = (total: number): number => Math.ceil(total / PAGE_SIZE);
-export const meetingPageKey = (issueId: string, page: number): string => `meeting/${issueId}/${page}`;
+export const meetingKeyPrefix = (issueId: string): string => `meeting/${issueId}/`;
+export const meetingPageKey = (issueId: string, page: number): string => meetingKeyPrefix(issueId) + page;
+
+/** The count of records by the latest answer, since a revision can change it. */
+export const totalOf = (pages: MeetingPages | undefined): number | undefined =>
+  maxBy(Object.values(pages ?? {}), 'cachedAt')?.total;
+
+/** Every loaded remark in the order spoken. Pages may be missing in between. */
+export const loadedRemarks = (pages: MeetingPages | undefined): Remark[] =>
+  range(pageCountOf(totalOf(pages) ?? 0)).flatMap((page) => pages?.[page]?.remarks ?? []);
 
 // Requests for each page. The first answer ends the others before they are sent.
 const wanted = new Map<string, AbortController>();
+let clears = 0;
 
 cache.onClear(() => {
+  clears++;
   wanted.forEach((requests) => requests.abort());
   wanted.clear();
   useMeetings.setState({}, true);
@@ -45,11 +59,45 @@ function hold(issueId: string, page: number, content: MeetingPage): MeetingPage 
   return content;
 }
 
+async function readStoredPage(issueId: string, page: number): Promise<MeetingPage | undefined> {
+  const clearsBefore = clears;
+  const stored = await cache.get(meetingPageKey(issueId, page), pageSchema);
+  return clears === clearsBefore ? stored : undefined;
+}
+
+/** The numbers of a meeting's pages among some cache keys. */
+export function storedPageNumbers(keys: readonly string[], issueId: string): number[] {
+  const prefix = meetingKeyPrefix(issueId);
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => Number(key.slice(prefix.length)));
+}
+
+/** Brings memory and the cache level: each gains the pages that only the other has. */
+export async function holdStoredPages(issueId: string): Promise<void> {
+  const clearsBefore = clears;
+  const stored = storedPageNumbers(await cache.keys(), issueId);
+  const found: MeetingPages = {};
+  for (const page of stored) {
+    const content = heldPage(issueId, page) ? undefined : await readStoredPage(issueId, page);
+    if (content) found[page] = content;
+  }
+  if (clears !== clearsBefore) return;
+  for (const [page, content] of Object.entries(useMeetings.getState()[issueId] ?? {})) {
+    if (content?.total && !stored.includes(Number(page)))
+      void cache.set(meetingPageKey(issueId, Number(page)), content);
+  }
+  // One change, however many pages, so that the screen is worked out once.
+  if (Object.keys(found).length > 0)
+    useMeetings.setState((meetings) => ({ [issueId]: { ...found, ...meetings[issueId] } }));
+}
+
+/** Frees a meeting's memory. Its pages stay in the cache. */
+export function releaseMeeting(issueId: string): void {
+  useMeetings.setState((meetings) => omit(meetings, issueId), true);
+}
+
 /** From memory or the cache; never a request. */
 export async function cachedMeetingPage(issueId: string, page: number): Promise<MeetingPage | undefined> {
-  const stored = heldPage(issueId, page)
-    ? undefined
-    : await cache.get(meetingPageKey(issueId, page), pageSchema);
+  const stored = heldPage(issueId, page) ? undefined : await readStoredPage(issueId, page);
   return heldPage(issueId, page) ?? (stored && hold(issueId, page, stored));
 }
 

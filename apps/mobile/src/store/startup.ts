@@ -4,9 +4,10 @@ import { startAlerts } from './alerts';
 import { savedDevice } from './device';
 import { savedReadState, startFeed } from './feed';
 import { savedFollows } from './follows';
+import { savedReadings } from './readings';
 import { startSummaries } from './summaries';
 
-const SAVED = [savedFollows, savedReadState, savedDevice];
+const SAVED = [savedFollows, savedReadState, savedDevice, savedReadings];
 const SERVICES = [startFeed, startAlerts, startSummaries];
 
 export const useStartup = create<{ status: 'idle' | 'loading' | LoadOutcome }>(() => ({ status: 'idle' }));

@@ -1,0 +1,81 @@
+import { isFrontMatter, tidyTerm, type Remark } from '@parliament/minutes';
+import { findInRemarks } from '@parliament/minutes/reading';
+import { useState } from 'react';
+import { wordingsOf, type FollowedKeyword } from '@/store/follows';
+import type { Place } from '@/store/readings';
+
+export interface Search {
+  typed: string;
+  /** A followed keyword that stands in for typed words, with all its wordings. */
+  keyword: FollowedKeyword | null;
+  speaker: string | null;
+}
+
+export interface Find {
+  /** Null while the find bar is closed. */
+  search: Search | null;
+  terms: readonly string[];
+  hits: readonly Place[];
+  current: Place | undefined;
+  /** Of `current` among `hits`, or -1. */
+  index: number;
+  open: () => void;
+  close: () => void;
+  change: (change: Partial<Search>) => void;
+  step: (by: 1 | -1) => void;
+}
+
+const NOTHING: Search = { typed: '', keyword: null, speaker: null };
+
+const termsOf = ({ typed, keyword }: Search): string[] =>
+  keyword ? wordingsOf(keyword) : [tidyTerm(typed)].filter(Boolean);
+
+/** With a speaker and no words, each of that speaker's remarks is a hit. */
+function hitsOf(remarks: readonly Remark[], search: Search): Place[] {
+  const terms = termsOf(search);
+  if (terms.length > 0)
+    return findInRemarks(remarks, terms, search.speaker).map(({ speechOrder, start }) => ({
+      speechOrder,
+      offset: start,
+    }));
+  return remarks
+    .filter((remark) => remark.speaker === search.speaker && !isFrontMatter(remark))
+    .map(({ speechOrder }) => ({ speechOrder, offset: 0 }));
+}
+
+const compare = (a: Place, b: Place): number => a.speechOrder - b.speechOrder || a.offset - b.offset;
+const firstFrom = (hits: readonly Place[], from: Place): Place | undefined =>
+  hits.find((hit) => compare(hit, from) >= 0) ?? hits[0];
+
+/** Find in the loaded remarks. The current hit is a place, so it stays put as pages arrive. */
+export function useFind(remarks: readonly Remark[], here: () => Place, onGo: (hit: Place) => void): Find {
+  const [state, setState] = useState<{ search: Search; origin: Place; current?: Place } | null>(null);
+  const search = state?.search ?? null;
+  const current = state?.current;
+  const hits = search ? hitsOf(remarks, search) : [];
+  const index = current ? hits.findIndex((hit) => compare(hit, current) === 0) : -1;
+
+  function go(next: Search, hit: Place | undefined): void {
+    setState((now) => now && { ...now, search: next, current: hit });
+    if (hit) onGo(hit);
+  }
+
+  return {
+    search,
+    terms: search ? termsOf(search) : [],
+    hits,
+    current,
+    index,
+    open: () => setState({ search: NOTHING, origin: here() }),
+    close: () => setState(null),
+    change(change) {
+      if (!state) return;
+      const next = { ...state.search, ...change };
+      go(next, firstFrom(hitsOf(remarks, next), state.origin));
+    },
+    step(by) {
+      if (!state) return;
+      go(state.search, index < 0 ? firstFrom(hits, state.origin) : hits.at((index + by) % hits.length));
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import type { Place } from '@/store/readings';
+import type { PlaceKeeper, Spot } from '../list/place-keeper';
+import type { Arrival } from './useArrival';
+
+/** `resume` leads to where an earlier visit left off, and `goBack` to where this one's last jump began. */
+type WayBack = 'resume' | 'goBack';
+
+export interface Jumps {
+  spot: Spot;
+  /** The record that is marked. */
+  target: number | undefined;
+  wayBack: WayBack | undefined;
+  toRemark: (place: Place) => void;
+  toHit: (place: Place) => void;
+  goBack: () => void;
+  stay: () => void;
+}
+
+interface State extends Pick<Jumps, 'spot' | 'target'> {
+  back: { kind: WayBack; spot: Spot } | null;
+  /** Stepping through hits is one excursion, with one way back. */
+  isStepping?: boolean;
+}
+
+export function useJumps({ spot, target, bookmark }: Arrival, keeper: PlaceKeeper): Jumps {
+  const [state, setState] = useState<State>({
+    spot,
+    target,
+    back: bookmark && bookmark.speechOrder !== spot.speechOrder ? { kind: 'resume', spot: bookmark } : null,
+  });
+  const fromHere = (): State['back'] => ({ kind: 'goBack', spot: keeper.here() });
+  return {
+    spot: state.spot,
+    target: state.target,
+    wayBack: state.back?.kind,
+    toRemark: (place) =>
+      setState({ spot: { ...place, align: 'focus' }, target: place.speechOrder, back: fromHere() }),
+    toHit: (place) =>
+      setState({
+        spot: { ...place, align: 'focus' },
+        target: place.offset === 0 ? place.speechOrder : state.target,
+        back: state.isStepping ? state.back : fromHere(),
+        isStepping: true,
+      }),
+    goBack: () => state.back && setState({ spot: { ...state.back.spot }, target, back: null }),
+    stay: () => setState({ ...state, back: null, isStepping: false }),
+  };
+}

@@ -1,0 +1,108 @@
+import { isChair, isFrontMatter, type Matcher, type Remark, type SourceFailure } from '@parliament/minutes';
+import type { Sides } from '@parliament/minutes/reading';
+import { FlashList } from '@shopify/flash-list';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { Place } from '@/store/readings';
+import AbsentRow from './AbsentRow';
+import MeetingEnd from './MeetingEnd';
+import type { PlaceKeeper, Spot } from './place-keeper';
+import RemarkRow from './RemarkRow';
+import { isRemark, rowIndexOf, type Row } from './rows';
+import { KEEPS_ITS_PLACE } from './scrolling';
+
+interface Props {
+  rows: readonly Row[];
+  sides: Sides;
+  keeper: PlaceKeeper;
+  /** The last place that was jumped to. */
+  spot: Spot;
+  /** The record that is marked. */
+  target: number | undefined;
+  highlight: { findHits: Matcher; speaker: string | null; current: Place | undefined };
+  isLengthKnown: boolean;
+  failure: SourceFailure | null;
+  onRetry: () => void;
+  onActions: (remark: Remark) => void;
+}
+
+// FlashList's guess for a row of a kind that it has not measured. Blanks of this height move nothing.
+const BLANK_HEIGHT = 200;
+const NONE: readonly number[] = [];
+
+/** FlashList estimates a row's height from the others of its type. */
+function sizeClassOf(row: Row): string {
+  return isRemark(row) && !isFrontMatter(row)
+    ? `${isChair(row) ? 'chair' : 'bubble'}-${Math.round(Math.log2(row.text.length))}`
+    : 'other';
+}
+
+export default function MeetingList(props: Props): ReactElement {
+  const { rows, sides, keeper, spot, target, highlight, isLengthKnown, failure, onRetry, onActions } = props;
+  const hasLanded = useStore(keeper.viewport, (viewport) => viewport.hasLanded);
+  const isHolding = useStore(keeper.viewport, (viewport) => KEEPS_ITS_PLACE && viewport.isHolding);
+  const [unfolded, setUnfolded] = useState<Partial<Record<number, readonly number[]>>>({});
+  const [isHidden, setIsHidden] = useState(false);
+  useLayoutEffect(() => keeper.hold(spot), [keeper, spot]);
+
+  const firstDrawn = hasLanded ? 0 : rowIndexOf(rows, spot.speechOrder);
+  const reveal = (speechOrder: number, offset: number): void =>
+    setUnfolded((all) => ({ ...all, [speechOrder]: [...(all[speechOrder] ?? []), offset] }));
+
+  const renderRow = ({ item: row, index }: { item: Row; index: number }): ReactElement => {
+    if (index < firstDrawn) return <View style={styles.blank} />;
+    if (!isRemark(row)) return <AbsentRow absence={row} failure={failure} onRetry={onRetry} />;
+    const { speechOrder } = row;
+    const isSearched = !isFrontMatter(row) && (!highlight.speaker || highlight.speaker === row.speaker);
+    return (
+      <RemarkRow
+        remark={row}
+        side={sides.get(speechOrder)}
+        isTarget={speechOrder === target}
+        findHits={isSearched ? highlight.findHits : undefined}
+        currentHit={highlight.current?.speechOrder === speechOrder ? highlight.current.offset : undefined}
+        unfolded={unfolded[speechOrder] ?? NONE}
+        spotOffset={spot.speechOrder === speechOrder ? spot.offset : undefined}
+        drawn={keeper.drawn}
+        onReveal={reveal}
+        onActions={onActions}
+      />
+    );
+  };
+
+  // A browser gives a covered screen no size, and the list would then draw every row to fill it.
+  function onResize(height: number): void {
+    if (height === 0 && hasLanded) keeper.hold(keeper.here());
+    setIsHidden(height === 0 && hasLanded);
+  }
+
+  return (
+    <View style={styles.fill} onLayout={({ nativeEvent }) => onResize(nativeEvent.layout.height)}>
+      {!isHidden && (
+        <FlashList
+          ref={keeper.attach}
+          testID="meeting-list"
+          tabIndex={0}
+          data={rows}
+          extraData={spot}
+          renderItem={renderRow}
+          keyExtractor={(row) => (isRemark(row) ? row.speechId : `${row.speechOrder}`)}
+          getItemType={(row, index) => (index < firstDrawn ? 'blank' : sizeClassOf(row))}
+          drawDistance={250}
+          maxItemsInRecyclePool={0}
+          maintainVisibleContentPosition={{ disabled: !KEEPS_ITS_PLACE || isHolding }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={KEEPS_ITS_PLACE ? 'on-drag' : 'none'}
+          onCommitLayoutEffect={keeper.onLayout}
+          onContentSizeChange={keeper.onLayout}
+          onScroll={keeper.onScroll}
+          onScrollBeginDrag={keeper.onDrag}
+          ListFooterComponent={<MeetingEnd isKnown={isLengthKnown} failure={failure} onRetry={onRetry} />}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, blank: { height: BLANK_HEIGHT } });

@@ -1,0 +1,152 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import debounce from 'lodash/debounce.js';
+import range from 'lodash/range.js';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
+import type { Place } from '@/store/readings';
+import { createDrawnText, type DrawnText } from './drawn-text';
+import { rowIndexOf, type Row } from './rows';
+import { KEEPS_ITS_PLACE, moveTo, offsetOf } from './scrolling';
+
+/** `top` puts a place back at the top edge; `focus` shows it with what leads up to it. */
+export interface Spot extends Place {
+  align: 'top' | 'focus';
+}
+
+export interface Viewport {
+  /** The record being read, and the first and last on screen. */
+  current: number;
+  first: number;
+  last: number;
+  isAtEnd: boolean;
+  /** Until the list has reached its first spot, the rows above it are left blank. */
+  hasLanded: boolean;
+  /** A spot is being held, and the reader has not scrolled since. */
+  isHolding: boolean;
+  /** Where the reader's own scrolling last came to rest. */
+  rested: Spot | null;
+}
+
+export interface PlaceKeeper {
+  viewport: StoreApi<Viewport>;
+  drawn: DrawnText;
+  attach(list: FlashListRef<Row> | null): void;
+  /** Goes to a spot and stays on it, through late pages and fonts, until the reader scrolls. */
+  hold(spot: Spot): void;
+  here(): Spot;
+  onLayout(): void;
+  onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+  onDrag(): void;
+}
+
+const GLIMPSE_OF_PREVIOUS = 32;
+const SLACK = 2;
+const REST_MS = 120;
+
+export function createPlaceKeeper(start: Spot): PlaceKeeper {
+  const { speechOrder: order } = start;
+  const viewport = createStore<Viewport>(() => ({
+    ...{ current: order, first: order, last: order },
+    ...{ isAtEnd: false, hasLanded: false, isHolding: true, rested: null },
+  }));
+  const drawn = createDrawnText();
+  let list: FlashListRef<Row> | null = null;
+  let spot = start;
+  /** The offsets asked for since the last one was reached, which tell this code's scrolling from the reader's. */
+  let held: { asked: number[]; hasArrived: boolean; isReached: boolean } | null = null;
+  let anchor: { speechOrder: number; top: number } | null = null;
+  let isAtEnd = false;
+
+  const rows = (): readonly Row[] => list?.props.data ?? [];
+  const isLaidOut = (): boolean => !!list?.getLayout(0) && list.getWindowSize().height > 0;
+  const topOf = (speechOrder: number): number =>
+    (list?.getLayout(rowIndexOf(rows(), speechOrder))?.y ?? 0) + (list?.getFirstItemOffset() ?? 0);
+
+  function visibleOrders(): number[] {
+    const { startIndex, endIndex } = list?.computeVisibleIndices() ?? { startIndex: 0, endIndex: -1 };
+    return range(startIndex, endIndex + 1, 1).flatMap((index) => rows()[index]?.speechOrder ?? []);
+  }
+
+  function offsetFor({ speechOrder, offset, align }: Spot, windowHeight: number): number {
+    const within = drawn.heightAt(speechOrder, offset);
+    const showsName = within < windowHeight * 0.6;
+    const shift = align === 'top' ? within : showsName ? -GLIMPSE_OF_PREVIOUS : within - windowHeight / 3;
+    return Math.max(0, Math.round(topOf(speechOrder) + shift));
+  }
+
+  function here(): Spot {
+    if (held || !list || !isLaidOut()) return spot;
+    for (const speechOrder of visibleOrders()) {
+      const offset = drawn.offsetAt(speechOrder, offsetOf(list) - topOf(speechOrder));
+      if (offset !== null) return (spot = { speechOrder, offset, align: 'top' });
+    }
+    return spot;
+  }
+
+  const rest = debounce(() => !held && viewport.setState({ rested: here() }), REST_MS, { maxWait: 2000 });
+
+  function report(): void {
+    const orders = visibleOrders();
+    const [first, last] = [orders[0], orders.at(-1)];
+    if (first === undefined || last === undefined) return;
+    const speechOrder = orders.find(drawn.has) ?? first;
+    anchor = { speechOrder, top: topOf(speechOrder) };
+    if (held && !orders.includes(rows()[rowIndexOf(rows(), spot.speechOrder)]?.speechOrder ?? -1)) return;
+    viewport.setState({ current: held ? spot.speechOrder : first, first, last, isAtEnd });
+    if (!viewport.getState().hasLanded) requestAnimationFrame(() => viewport.setState({ hasLanded: true }));
+  }
+
+  function release(): void {
+    held = null;
+    viewport.setState({ isHolding: false });
+  }
+
+  function hold(next: Spot): void {
+    spot = next;
+    held = { asked: [], hasArrived: false, isReached: false };
+    viewport.setState({ isHolding: true });
+  }
+
+  return {
+    viewport,
+    drawn,
+    here,
+    hold,
+    attach: (next) => void (list = next),
+    onDrag: release,
+    onLayout() {
+      if (!list || !isLaidOut()) return;
+      if (held) {
+        const wanted = offsetFor(spot, list.getWindowSize().height);
+        if (wanted !== held.asked.at(-1) || !held.isReached) {
+          held.isReached = Math.abs(offsetOf(list) - wanted) < 1;
+          held.hasArrived ||= held.isReached;
+          if (wanted !== held.asked.at(-1)) held.asked.push(wanted);
+          if (!held.isReached) moveTo(list, wanted);
+        }
+      } else if (anchor && !KEEPS_ITS_PLACE) {
+        const drift = topOf(anchor.speechOrder) - anchor.top;
+        anchor.top += drift;
+        if (drift !== 0) moveTo(list, offsetOf(list) + drift);
+      }
+      report();
+    },
+    onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+      if (!isLaidOut()) return;
+      const furthest = Math.max(0, contentSize.height - layoutMeasurement.height);
+      isAtEnd = contentOffset.y >= furthest - SLACK;
+      if (held) {
+        const answered = held.asked.findLastIndex(
+          (asked) => Math.abs(Math.min(asked, furthest) - contentOffset.y) <= SLACK,
+        );
+        if (answered >= 0) {
+          held.asked = held.asked.slice(answered);
+          held.hasArrived = true;
+          held.isReached = Math.abs((held.asked.at(-1) ?? 0) - contentOffset.y) <= SLACK;
+        } else if (held.hasArrived) release();
+      }
+      if (!held) rest();
+      report();
+    },
+  };
+}

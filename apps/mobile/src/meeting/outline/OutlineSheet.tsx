@@ -1,0 +1,101 @@
+import type { Meeting, Remark } from '@parliament/minutes';
+import { outlineOf, turnAt } from '@parliament/minutes/reading';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
+import AppText from '@/components/AppText';
+import Chip from '@/components/Chip';
+import Disclosure from '@/components/exchange/Disclosure';
+import Sheet from '@/components/Sheet';
+import { t } from '@/i18n/i18n';
+import type { Place } from '@/store/readings';
+import { space } from '@/theme/tokens';
+import { hasOfficialPage, openOfficialPage } from '../citing';
+import KeepToggle from '../components/KeepToggle';
+import PartialNote from '../components/PartialNote';
+import type { Viewport } from '../list/place-keeper';
+import AgendaPart from './AgendaPart';
+import DecisionRow from './DecisionRow';
+import TurnRow from './TurnRow';
+
+const PARTS = ['turns', 'decisions', 'agenda'] as const;
+export type OutlinePart = (typeof PARTS)[number];
+
+interface Props {
+  meeting: Meeting;
+  remarks: readonly Remark[];
+  isWhole: boolean;
+  opensAt: OutlinePart;
+  viewport: StoreApi<Viewport>;
+  onJump: (place: Place) => void;
+  onClose: () => void;
+}
+
+export default function OutlineSheet(props: Props): ReactElement {
+  const { meeting, remarks, isWhole, opensAt, viewport, onJump, onClose } = props;
+  const [part, setPart] = useState(opensAt);
+  const currentOrder = useStore(viewport, ({ current }) => current);
+  const { turns, decisions, agenda, attendance } = outlineOf(remarks);
+  const currentTurn = turnAt(turns, currentOrder);
+  const isEmpty = isWhole && { turns, decisions, agenda: [true] }[part].length === 0;
+
+  const footer = (
+    <View style={[styles.row, styles.footer]}>
+      <KeepToggle issueId={meeting.issueId} />
+      {hasOfficialPage(meeting) && (
+        <Disclosure
+          role="link"
+          icon="open-outline"
+          label={t('meeting:officialRecord')}
+          onPress={() => openOfficialPage({ issueId: meeting.issueId })}
+        />
+      )}
+    </View>
+  );
+  return (
+    <Sheet testID="outline" title={t('meeting:outline')} onClose={onClose} footer={footer}>
+      <View style={styles.row}>
+        {PARTS.map((id) => (
+          <Chip
+            key={id}
+            testID={`outline-${id}`}
+            label={t(`meeting:${id}`)}
+            isSelected={id === part}
+            onPress={() => setPart(id)}
+          />
+        ))}
+      </View>
+      {!isWhole && <PartialNote />}
+      {isEmpty && (
+        <AppText variant="excerpt" color="muted">
+          {t(part === 'turns' ? 'meeting:noTurns' : 'meeting:noDecisions')}
+        </AppText>
+      )}
+      {part === 'turns' &&
+        turns.map((turn) => (
+          <TurnRow
+            key={turn.firstOrder}
+            turn={turn}
+            isCurrent={turn === currentTurn}
+            onPress={() => onJump({ speechOrder: turn.firstOrder, offset: 0 })}
+          />
+        ))}
+      {part === 'decisions' &&
+        decisions.map((decision) => (
+          <DecisionRow
+            key={`${decision.speechOrder}/${decision.start}`}
+            decision={decision}
+            onPress={() => onJump({ speechOrder: decision.speechOrder, offset: decision.start })}
+          />
+        ))}
+      {part === 'agenda' && (isWhole || agenda.length > 0) && (
+        <AgendaPart agenda={agenda} attendance={attendance} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  footer: { justifyContent: 'space-between', rowGap: 0, marginBottom: -space.sm, paddingTop: space.xs },
+});
