@@ -66,7 +66,8 @@ export default function MeetingReader(props: Props): ReactElement {
     isFinding ? find.terms : [...arrival.terms, ...keywords.flatMap(wordingsOf)],
   );
   const highlight = { findHits, speaker: (isFinding && find.search?.speaker) || null, current: find.current };
-  const isAstray = jumps.target !== undefined && jumps.target > 0 && !holds(rows, jumps.target);
+  const { target = 0 } = jumps;
+  const isAstray = target > 0 && !holds(rows, target);
 
   function closeOutline(): void {
     setIsOutlineOpen(false);
@@ -92,7 +93,7 @@ export default function MeetingReader(props: Props): ReactElement {
       {isAstray && (
         <Note
           testID="no-such-remark"
-          text={t('meeting:noSuchRemark', { number: jumps.target })}
+          text={t('meeting:noSuchRemark', { number: target })}
           style={styles.note}
         />
       )}

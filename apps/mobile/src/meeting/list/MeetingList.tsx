@@ -40,6 +40,7 @@ function sizeClassOf(row: Row): string {
 
 export default function MeetingList(props: Props): ReactElement {
   const { rows, sides, keeper, spot, target, highlight, isLengthKnown, failure, onRetry, onActions } = props;
+  const { attach } = keeper;
   const hasLanded = useStore(keeper.viewport, (viewport) => viewport.hasLanded);
   const isHolding = useStore(keeper.viewport, (viewport) => KEEPS_ITS_PLACE && viewport.isHolding);
   const [unfolded, setUnfolded] = useState<Partial<Record<number, readonly number[]>>>({});
@@ -81,7 +82,7 @@ export default function MeetingList(props: Props): ReactElement {
     <View style={styles.fill} onLayout={({ nativeEvent }) => onResize(nativeEvent.layout.height)}>
       {!isHidden && (
         <FlashList
-          ref={keeper.attach}
+          ref={attach}
           testID="meeting-list"
           tabIndex={0}
           data={rows}
