@@ -4,7 +4,7 @@ import { buildArchive, buildMeeting } from '@parliament/minutes/testing';
 import fc from 'fast-check';
 import { createPhoneDisk } from '../support/phone-disk';
 import { createFaultyLibrary, FAULTS } from './faulty-library';
-import { launch } from './launch';
+import { launch } from '../support/launch';
 
 const NAMES = ['林芳正', '小林芳正', '東徹', '階猛', '朝霧奈緒', '原千景'];
 const WORDS = ['消費税', '年金', '夫婦別姓', 'ＡＩ', '物価', '防災'];
