@@ -5,7 +5,10 @@ const on = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   testMatch,
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^d3-path$': '<rootDir>/../../node_modules/d3-path/dist/d3-path.js',
+  },
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
 });
 

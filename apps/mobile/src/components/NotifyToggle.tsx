@@ -22,6 +22,7 @@ export default function NotifyToggle({ follow, name }: Props): ReactElement {
     <Toggle
       testID="notify-toggle"
       label={t('alerts:toggle', { name })}
+      icon="notifications-outline"
       isOn={follow.notify}
       disabled={obstacle !== null}
       onChange={(notify) => void change(notify)}

@@ -3,12 +3,15 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useColors } from '@/theme/styles';
 import { space } from '@/theme/tokens';
+import Icon, { type IconName } from './Icon';
 import Tappable from './Tappable';
 
 interface Props {
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
+  /** For a switch with no words beside it. */
+  icon?: IconName;
   disabled?: boolean;
   testID?: string;
 }
@@ -17,7 +20,7 @@ interface Props {
 const OUT_OF_REACH = Platform.OS === 'web' ? { inert: true } : {};
 
 /** A switch is smaller than a thumb, so it is only the picture inside a full-size target. */
-export default function Toggle({ label, isOn, onChange, disabled, testID }: Props): ReactElement {
+export default function Toggle({ label, isOn, onChange, icon, disabled, testID }: Props): ReactElement {
   const colors = useColors();
   return (
     <Tappable
@@ -29,6 +32,7 @@ export default function Toggle({ label, isOn, onChange, disabled, testID }: Prop
       onPress={() => onChange(!isOn)}
       style={styles.target}
     >
+      {icon && <Icon name={icon} size={18} color={isOn ? 'current' : 'muted'} />}
       <View aria-hidden {...OUT_OF_REACH} style={styles.picture}>
         <Switch value={isOn} color={colors.current} />
       </View>
@@ -37,6 +41,6 @@ export default function Toggle({ label, isOn, onChange, disabled, testID }: Prop
 }
 
 const styles = StyleSheet.create({
-  target: { alignItems: 'center', paddingHorizontal: space.xs },
+  target: { flexDirection: 'row', gap: space.sm, alignItems: 'center', paddingHorizontal: space.xs },
   picture: { pointerEvents: 'none' },
 });

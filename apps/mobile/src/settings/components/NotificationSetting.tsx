@@ -25,7 +25,7 @@ export default function NotificationSetting(): ReactElement {
           onChange={(notificationsOn) => void changeFollows(() => ({ notificationsOn }))}
         />
       </SettingRow>
-      {!obstacle && (
+      {!obstacle && count > 0 && (
         <AppText variant="detailBold" color="teal">
           {t('settings:watching', { count })}
         </AppText>

@@ -42,6 +42,9 @@ export default function ReadySummary(props: Props): ReactElement {
   const { summary, onShowDecisions } = props;
   return (
     <>
+      <AppText variant="caption" color="muted">
+        {joinDetails(t('summary:generated', { time: formatTime(summary.createdAt) }), summary.model)}
+      </AppText>
       <Note testID="summary-notice" text={t('summary:notice')} />
       {summary.truncated && (
         <Note
@@ -52,9 +55,6 @@ export default function ReadySummary(props: Props): ReactElement {
         </Note>
       )}
       <SummarySections {...summary} />
-      <AppText variant="caption" color="muted">
-        {joinDetails(t('summary:generated', { time: formatTime(summary.createdAt) }), summary.model)}
-      </AppText>
       <Regeneration {...props} />
     </>
   );

@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Button from '@/components/Button';
 import Loading from '@/components/Loading';
 import Sheet from '@/components/Sheet';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { t } from '@/i18n/i18n';
+import { space } from '@/theme/tokens';
 import MissingSummary from '../components/MissingSummary';
 import ReadySummary from '../components/ReadySummary';
 import { useSummary } from '../hooks/useSummary';
@@ -16,13 +18,14 @@ export default function SummaryScreen({ navigation, route }: ScreenProps<'Summar
   if (!useIsFocused()) return null;
 
   const close = (): void => navigation.goBack();
-  const decisions = { issueId, show: 'decisions' } as const;
   return (
     <Sheet
       testID="summary-sheet"
       title={t('summary:title')}
       onClose={close}
-      footer={state?.summary && <Button label={t('summary:viewSource')} onPress={close} />}
+      footer={
+        state?.summary && <Button label={t('summary:viewSource')} onPress={close} style={styles.footer} />
+      }
     >
       {!state ? (
         <Loading />
@@ -30,7 +33,7 @@ export default function SummaryScreen({ navigation, route }: ScreenProps<'Summar
         <ReadySummary
           {...state}
           summary={state.summary}
-          onShowDecisions={() => navigation.popTo('Meeting', decisions)}
+          onShowDecisions={() => navigation.popTo('Meeting', { issueId, show: 'decisions' })}
         />
       ) : (
         <MissingSummary {...state} issueId={issueId} />
@@ -38,3 +41,5 @@ export default function SummaryScreen({ navigation, route }: ScreenProps<'Summar
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ footer: { marginTop: space.sm } });
