@@ -56,7 +56,7 @@ test('finds, steps and filters by speaker, with a way back', async ({ app, page 
   await expect(shown(page, 'find-count')).toHaveText(`${count(remarks)} of ${count(remarks)}`);
   await expect(page.locator('[data-testid="hit"][aria-current]')).toBeInViewport();
 
-  await shown(page, 'find-input').fill('C++ (');
+  await shown(page, 'find-input').fill('C++');
   await expect(shown(page, 'find-count')).toHaveText('No matches');
   await shown(page, 'find-keyword-消費税').click();
   const { speaker } = remarks.findLast(({ text }) => text.includes('消費税'));
