@@ -50,3 +50,10 @@ test('loses no follow when the app is open in two tabs', async ({ app, page, con
   await expect(shown(page, 'chip-年金')).toBeVisible();
   await expect(shown(page, 'chip-消費税')).toBeVisible();
 });
+
+test('shows the chip of a follow that a link filters by, however many there are', async ({ app, page }) => {
+  const keywords = [...Array.from({ length: 30 }, (_, i) => `論点${i}`), '年金'];
+  await app.open('/timeline?follow=k30', { keywords });
+  await expect(shown(page, 'chip-年金')).toBeInViewport();
+  await expect(shown(page, 'hit').first()).toHaveText('年金');
+});

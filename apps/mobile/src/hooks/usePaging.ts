@@ -41,7 +41,7 @@ export function usePaging(pager: Pager, hasMore: boolean, isShort: boolean): Pag
   const [status, setStatus] = useState({ key, isLoading: false, failure: null as SourceFailure | null });
 
   function load(rows: number): void {
-    if (underWay.current || !hasMore) return;
+    if (underWay.current || !hasMore || !isFocused) return;
     const request = new AbortController();
     underWay.current = request;
     setStatus({ key, isLoading: true, failure: null });

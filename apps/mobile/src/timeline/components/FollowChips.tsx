@@ -1,5 +1,6 @@
 import { unreadOf, type Follow } from '@parliament/minutes/following';
-import type { ReactElement } from 'react';
+import sortBy from 'lodash/sortBy.js';
+import { useState, type ReactElement } from 'react';
 import ChipRow from '@/components/ChipRow';
 import { t } from '@/i18n/i18n';
 import { useFeed } from '@/store/feed';
@@ -12,6 +13,10 @@ interface Props {
 
 export default function FollowChips({ follows, selected, onSelect }: Props): ReactElement {
   const read = useFeed((state) => state.read);
+  // A follow chosen by a notification or link moves to the front, where its chip can be seen.
+  const [tapped, setTapped] = useState<string>();
+  const [front, setFront] = useState(selected?.id);
+  if (selected && selected.id !== tapped && selected.id !== front) setFront(selected.id);
   const all = {
     id: 'all',
     testID: 'chip-all',
@@ -20,14 +25,17 @@ export default function FollowChips({ follows, selected, onSelect }: Props): Rea
     unreadCount: unreadOf(read, follows).size,
     onPress: () => onSelect(undefined),
   };
-  const chips = follows.map((follow) => ({
+  const chips = sortBy(follows, ({ id }) => id !== front).map((follow) => ({
     id: follow.id,
     testID: `chip-${follow.terms[0]}`,
     label: follow.terms[0] ?? '',
     icon: follow.kind === 'speaker' ? ('person-outline' as const) : ('pricetag-outline' as const),
     isSelected: follow === selected,
     unreadCount: unreadOf(read, [follow]).size,
-    onPress: () => onSelect(follow.id),
+    onPress() {
+      setTapped(follow.id);
+      onSelect(follow.id);
+    },
   }));
-  return <ChipRow isInset chips={[all, ...chips]} />;
+  return <ChipRow key={front} isInset chips={[all, ...chips]} />;
 }
