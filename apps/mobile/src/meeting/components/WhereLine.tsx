@@ -1,5 +1,5 @@
 import type { Remark } from '@parliament/minutes';
-import { turnAt, turnsOf } from '@parliament/minutes/reading';
+import { turnAt, turnsOf, type Turn } from '@parliament/minutes/reading';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
@@ -22,12 +22,16 @@ interface Props {
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 } as const;
 const NO_REMARKS: readonly Remark[] = [];
 
+/** A hook, so that the compiler keeps the turns while the reader scrolls. They wait for the first screen. */
+function useTurns(remarks: readonly Remark[], viewport: StoreApi<Viewport>): Turn[] {
+  return turnsOf(useStore(viewport, (now) => now.hasLanded) ? remarks : NO_REMARKS);
+}
+
 /** Whose turn it is and how far through the reader is. It is always one line, so the list never shifts. */
 export default function WhereLine({ remarks, total, lastOrder, isLoading, viewport }: Props): ReactElement {
   const current = useStore(viewport, (now) => now.current);
   const isAtEnd = useStore(viewport, (now) => now.isAtEnd);
-  const hasLanded = useStore(viewport, (now) => now.hasLanded);
-  const turns = turnsOf(hasLanded ? remarks : NO_REMARKS);
+  const turns = useTurns(remarks, viewport);
   const turn = turnAt(turns, current);
   const number = formatCount(Math.max(1, Math.min(current, lastOrder)));
   return (

@@ -1,17 +1,14 @@
-import { createMatcher, isFrontMatter, type Remark } from '@parliament/minutes';
-import { hitsInRemark } from '@parliament/minutes/reading';
-import { useState, type ReactElement } from 'react';
+import type { Remark } from '@parliament/minutes';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
-import ChipRow from '@/components/ChipRow';
 import IconButton from '@/components/IconButton';
 import TextField from '@/components/TextField';
 import { formatCount } from '@/i18n/format';
 import { t } from '@/i18n/i18n';
-import { useFollows, wordingsOf, type FollowedKeyword } from '@/store/follows';
 import { space } from '@/theme/tokens';
 import PartialNote from '../components/PartialNote';
-import SpeakerPicker from './SpeakerPicker';
+import FindChips from './FindChips';
 import type { Find, Search } from './useFind';
 
 interface Props {
@@ -23,13 +20,6 @@ interface Props {
 
 const LONGEST_SEARCH = 100;
 
-function mentionedIn(remarks: readonly Remark[], keywords: readonly FollowedKeyword[]): FollowedKeyword[] {
-  return keywords.filter((keyword) => {
-    const findHits = createMatcher(wordingsOf(keyword));
-    return remarks.some((remark) => !isFrontMatter(remark) && hitsInRemark(remark, findHits).length > 0);
-  });
-}
-
 function countLabel({ terms, hits, index }: Find, { speaker }: Search): string {
   if (terms.length === 0 && !speaker) return '';
   if (hits.length === 0) return t('meeting:noHits');
@@ -37,9 +27,6 @@ function countLabel({ terms, hits, index }: Find, { speaker }: Search): string {
 }
 
 export default function FindBar({ find, search, remarks, isWhole }: Props): ReactElement {
-  const followed = useFollows(({ keywords }) => keywords);
-  const keywords = mentionedIn(remarks, followed);
-  const [isPicking, setIsPicking] = useState(false);
   const hasNone = find.hits.length === 0;
   return (
     <View style={styles.bar}>
@@ -83,26 +70,11 @@ export default function FindBar({ find, search, remarks, isWhole }: Props): Reac
       </View>
       <View style={styles.row}>
         <View style={styles.chips}>
-          <ChipRow
-            isInset
-            chips={[
-              {
-                id: 'speaker',
-                testID: 'find-speaker',
-                icon: 'person-outline',
-                label: search.speaker ?? t('meeting:anySpeaker'),
-                isSelected: !!search.speaker,
-                onPress: () => setIsPicking(true),
-              },
-              ...keywords.map((keyword) => ({
-                id: keyword.id,
-                testID: `find-keyword-${keyword.term}`,
-                icon: 'pricetag-outline' as const,
-                label: keyword.term,
-                isSelected: keyword.id === search.keyword?.id,
-                onPress: () => find.change({ typed: keyword.term, keyword }),
-              })),
-            ]}
+          <FindChips
+            remarks={remarks}
+            speaker={search.speaker}
+            keyword={search.keyword}
+            onChange={find.change}
           />
         </View>
         <AppText
@@ -116,17 +88,6 @@ export default function FindBar({ find, search, remarks, isWhole }: Props): Reac
         </AppText>
       </View>
       {!isWhole && <PartialNote style={styles.note} />}
-      {isPicking && (
-        <SpeakerPicker
-          remarks={remarks}
-          chosen={search.speaker}
-          onClose={() => setIsPicking(false)}
-          onChoose={(speaker) => {
-            setIsPicking(false);
-            find.change({ speaker });
-          }}
-        />
-      )}
     </View>
   );
 }

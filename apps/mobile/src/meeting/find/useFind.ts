@@ -1,6 +1,7 @@
 import { isFrontMatter, tidyTerm, type Remark } from '@parliament/minutes';
 import { findInRemarks } from '@parliament/minutes/reading';
 import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { wordingsOf, type FollowedKeyword } from '@/store/follows';
 import type { Place } from '@/store/readings';
 
@@ -47,17 +48,39 @@ const compare = (a: Place, b: Place): number => a.speechOrder - b.speechOrder ||
 const firstFrom = (hits: readonly Place[], from: Place): Place | undefined =>
   hits.find((hit) => compare(hit, from) >= 0) ?? hits[0];
 
+interface Finding {
+  search: Search;
+  /** Where the reader was on opening the bar. A new search starts from there. */
+  origin: Place;
+  current?: Place;
+}
+
 /** Find in the loaded remarks. The current hit is a place, so it stays put as pages arrive. */
 export function useFind(remarks: readonly Remark[], here: () => Place, onGo: (hit: Place) => void): Find {
-  const [state, setState] = useState<{ search: Search; origin: Place; current?: Place } | null>(null);
-  const search = state?.search ?? null;
-  const current = state?.current;
+  // A store, so that `change` stays the same function and typing does not redraw the chips.
+  const [store] = useState(() => createStore<Finding | null>(() => null));
+  const search = useStore(store, (finding) => finding?.search ?? null);
+  const current = useStore(store, (finding) => finding?.current);
   const hits = search ? hitsOf(remarks, search) : [];
   const index = current ? hits.findIndex((hit) => compare(hit, current) === 0) : -1;
 
-  function go(next: Search, hit: Place | undefined): void {
-    setState((now) => now && { ...now, search: next, current: hit });
-    if (hit) onGo(hit);
+  function go(finding: Finding): void {
+    store.setState(finding, true);
+    if (finding.current) onGo(finding.current);
+  }
+
+  function change(part: Partial<Search>): void {
+    const finding = store.getState();
+    if (!finding) return;
+    const next = { ...finding.search, ...part };
+    go({ ...finding, search: next, current: firstFrom(hitsOf(remarks, next), finding.origin) });
+  }
+
+  function step(by: 1 | -1): void {
+    const finding = store.getState();
+    if (!finding) return;
+    const next = index < 0 ? firstFrom(hits, finding.origin) : hits.at((index + by) % hits.length);
+    go({ ...finding, current: next });
   }
 
   return {
@@ -66,16 +89,9 @@ export function useFind(remarks: readonly Remark[], here: () => Place, onGo: (hi
     hits,
     current,
     index,
-    open: () => setState({ search: NOTHING, origin: here() }),
-    close: () => setState(null),
-    change(change) {
-      if (!state) return;
-      const next = { ...state.search, ...change };
-      go(next, firstFrom(hitsOf(remarks, next), state.origin));
-    },
-    step(by) {
-      if (!state) return;
-      go(state.search, index < 0 ? firstFrom(hits, state.origin) : hits.at((index + by) % hits.length));
-    },
+    change,
+    step,
+    open: () => store.setState({ search: NOTHING, origin: here() }, true),
+    close: () => store.setState(null, true),
   };
 }

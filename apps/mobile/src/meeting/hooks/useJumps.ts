@@ -30,19 +30,22 @@ export function useJumps({ spot, target, bookmark }: Arrival, keeper: PlaceKeepe
     back: bookmark && bookmark.speechOrder !== spot.speechOrder ? { kind: 'resume', spot: bookmark } : null,
   });
   const fromHere = (): State['back'] => ({ kind: 'goBack', spot: keeper.here() });
+  function toHit(place: Place): void {
+    const back = fromHere();
+    setState((now) => ({
+      spot: { ...place, align: 'focus' },
+      target: place.offset === 0 ? place.speechOrder : now.target,
+      back: now.isStepping ? now.back : back,
+      isStepping: true,
+    }));
+  }
   return {
     spot: state.spot,
     target: state.target,
     wayBack: state.back?.kind,
     toRemark: (place) =>
       setState({ spot: { ...place, align: 'focus' }, target: place.speechOrder, back: fromHere() }),
-    toHit: (place) =>
-      setState({
-        spot: { ...place, align: 'focus' },
-        target: place.offset === 0 ? place.speechOrder : state.target,
-        back: state.isStepping ? state.back : fromHere(),
-        isStepping: true,
-      }),
+    toHit,
     goBack: () => state.back && setState({ spot: { ...state.back.spot }, target, back: null }),
     stay: () => setState({ ...state, back: null, isStepping: false }),
   };

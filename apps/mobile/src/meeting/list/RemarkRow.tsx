@@ -91,7 +91,7 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: '90%',
     borderTopLeftRadius: radii.bar,
     backgroundColor: colors.card,
-    borderColor: colors.quiet,
+    borderColor: colors.border,
   },
   right: {
     alignSelf: 'flex-end',

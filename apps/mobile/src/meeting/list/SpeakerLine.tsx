@@ -8,7 +8,7 @@ import Tappable from '@/components/Tappable';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatAffiliation, joinDetails } from '@/i18n/format';
 import { t } from '@/i18n/i18n';
-import { space } from '@/theme/tokens';
+import { space, TOUCH_TARGET } from '@/theme/tokens';
 
 interface Props {
   remark: Remark;
@@ -22,7 +22,7 @@ export default function SpeakerLine({ remark, isTarget, onActions }: Props): Rea
   const isNote = isChair(remark);
   const affiliation = isNote ? null : formatAffiliation(remark);
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, isNote && styles.centred]}>
       <Tappable
         testID="speaker-name"
         accessibilityHint={t('meeting:opensProfile')}
@@ -56,6 +56,8 @@ export default function SpeakerLine({ remark, isTarget, onActions }: Props): Rea
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
+  // As much room on the left as the button takes on the right.
+  centred: { justifyContent: 'center', paddingLeft: TOUCH_TARGET - space.sm },
   who: { flexShrink: 1, paddingVertical: space.xs },
   name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   actions: { marginRight: -space.sm },

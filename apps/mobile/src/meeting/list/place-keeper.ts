@@ -1,11 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import debounce from 'lodash/debounce.js';
+import isMatch from 'lodash/isMatch.js';
+import once from 'lodash/once.js';
 import range from 'lodash/range.js';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import type { Place } from '@/store/readings';
 import { createDrawnText, type DrawnText } from './drawn-text';
-import { rowIndexOf, type Row } from './rows';
+import { isRemark, rowIndexOf, type Row } from './rows';
 import { KEEPS_ITS_PLACE, moveTo, offsetOf } from './scrolling';
 
 /** `top` puts a place back at the top edge; `focus` shows it with what leads up to it. */
@@ -85,6 +87,10 @@ export function createPlaceKeeper(start: Spot): PlaceKeeper {
 
   const rest = debounce(() => !held && viewport.setState({ rested: here() }), REST_MS, { maxWait: 2000 });
 
+  const landAfterPaint = once(() =>
+    requestAnimationFrame(() => setTimeout(() => viewport.setState({ hasLanded: true }))),
+  );
+
   function report(): void {
     const orders = visibleOrders();
     const [first, last] = [orders[0], orders.at(-1)];
@@ -92,8 +98,9 @@ export function createPlaceKeeper(start: Spot): PlaceKeeper {
     const speechOrder = orders.find(drawn.has) ?? first;
     anchor = { speechOrder, top: topOf(speechOrder) };
     if (held && !orders.includes(rows()[rowIndexOf(rows(), spot.speechOrder)]?.speechOrder ?? -1)) return;
-    viewport.setState({ current: held ? spot.speechOrder : first, first, last, isAtEnd });
-    if (!viewport.getState().hasLanded) requestAnimationFrame(() => viewport.setState({ hasLanded: true }));
+    const seen = { current: held ? spot.speechOrder : first, first, last, isAtEnd };
+    if (!isMatch(viewport.getState(), seen)) viewport.setState(seen);
+    if (!viewport.getState().hasLanded) landAfterPaint();
   }
 
   function release(): void {
@@ -134,7 +141,8 @@ export function createPlaceKeeper(start: Spot): PlaceKeeper {
     onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
       if (!isLaidOut()) return;
       const furthest = Math.max(0, contentSize.height - layoutMeasurement.height);
-      isAtEnd = contentOffset.y >= furthest - SLACK;
+      // A list that ends in missing remarks has not been read to the end.
+      isAtEnd = contentOffset.y >= furthest - SLACK && rows().slice(-1).some(isRemark);
       if (held) {
         const answered = held.asked.findLastIndex(
           (asked) => Math.abs(Math.min(asked, furthest) - contentOffset.y) <= SLACK,
