@@ -2,7 +2,7 @@ import { sampleRemarks } from '@parliament/minutes/sample';
 import { expect, shown, test } from './support/fixtures.ts';
 import { addKeyword, button, expectAccessible, keywordRows, openTab } from './support/keywords.ts';
 
-const alert = (page) => page.getByRole('alert').filter({ visible: true });
+const alert = (page) => page.locator('[role="alert"]:not([data-testid="toast"])').filter({ visible: true });
 
 async function swipeLeft(page, row, pixels) {
   const { x, y, width } = await row.boundingBox();

@@ -3,9 +3,13 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import ShareChart from '@/keywords/components/ShareChart';
 import TrendRow from '@/keywords/components/TrendRow';
 import KeywordsScreen from '@/keywords/screens/KeywordsScreen';
+import { queryClient } from '@/services/query-client';
 import { savedFollows } from '@/store/follows';
 
 const keywords = () => savedFollows.store.getState().keywords;
+
+// Unused queries hold a timer for five minutes.
+afterAll(() => queryClient.clear());
 
 it("adds a term with digits under the minutes' spelling too, and deletes it without a swipe", async () => {
   await savedFollows.load();

@@ -62,7 +62,7 @@ export async function countMonths(
       left = [];
     }
     open = month ? { month, totalUpTo } : null;
-    wantsRows &&= totalUpTo < 3 * PAGE_SIZE * rest.length;
+    wantsRows = totalUpTo < 3 * PAGE_SIZE * rest.length;
     onCounted(counts);
   }
 }

@@ -7,13 +7,13 @@ import { feed, useFeed } from '@/store/feed';
 import { useIsOnline } from '@/store/network';
 
 // A track keeps no more than this across a restart, and a word like 質問 would page for minutes.
-const MOST_COUNTED = 500;
+const MOST_PER_WORDING = 500;
 
 function shortKeyword({ follows, tracks }: FeedState): Follow | undefined {
   const today = todayInJapan();
   return follows.find((follow) => {
     const recent = follow.kind === 'keyword' && recentMentions(tracks, follow, today);
-    return recent && !recent.isExact && recent.count < MOST_COUNTED;
+    return recent && !recent.isExact && recent.count < MOST_PER_WORDING * follow.terms.length;
   });
 }
 
