@@ -92,7 +92,6 @@ export default function KeywordRow({ keyword }: { keyword: FollowedKeyword }): R
           <AppText variant="caption" color="muted" style={styles.fill}>
             {recent && formatLastMention(recent)}
           </AppText>
-          <Icon name="notifications-outline" size={18} color="muted" />
           <NotifyToggle follow={keyword} name={term} />
           <IconButton
             icon="trash-outline"
