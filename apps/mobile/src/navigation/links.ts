@@ -17,7 +17,8 @@ const screens: PathConfigMap<Routes> = {
   Speakers: 'speakers',
   Speaker: 'speaker/:name',
   Keywords: 'keywords',
-  Keyword: 'keyword/:term',
+  // A browser reads `.` and `..` as steps in the path. The added space is trimmed on opening.
+  Keyword: { path: 'keyword/:term', stringify: { term: (term) => term.replace(/^\.\.?$/, '$& ') } },
   Archive: 'archive',
   Meeting: 'meeting/:issueId/:speechOrder?',
   Reading: 'reading',
