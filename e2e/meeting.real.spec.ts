@@ -156,19 +156,53 @@ test('cites a remark with its official link and source', async ({ app, page }) =
     .toMatch(new RegExp(`Diet session 217, House of Rep.*\\n.*/txt/${BUDGET}/120\\nSource: National Diet`));
 });
 
-test('finds a word near the end of a 30,000-character remark', async ({ page }) => {
-  const filler = (count) => 'これは長さを確かめるための文でございます。'.repeat(count);
-  const speech = `○試験委員\u3000${filler(1400)}ここに目印があります。${filler(100)}`;
-  const folder = writeBudgetWith((records) => records.with(150, { ...records[150], speech }));
+/** Opens a remark of the budget committee with its records changed, and runs `work` once it is whole. */
+async function withChangedBudget(page, change, order, work) {
+  const folder = writeBudgetWith(change);
   const replay = await startReplay({ folders: [folder] });
   const site = await startSite({ minutesUrl: replay.url });
-  await page.goto(`${site.url}/meeting/${BUDGET}/151`);
-  await untilWhole(page);
-  await expectLanded(page, BUDGET, 151);
-  await shown(page, 'find-open').click();
-  await shown(page, 'find-input').fill('ここに目印');
-  await expect(shown(page, 'hit')).toBeInViewport({ ratio: 1 });
-  expect((await remarkAt(page, BUDGET, 150).textContent()).length).toBeGreaterThan(30_000);
-  await Promise.all([site.close(), replay.close()]);
-  rmSync(folder, { recursive: true });
+  try {
+    await page.goto(`${site.url}/meeting/${BUDGET}/${order}`);
+    await untilWhole(page);
+    await expectLanded(page, BUDGET, order);
+    await shown(page, 'find-open').click();
+    await work();
+  } finally {
+    await Promise.all([site.close(), replay.close()]);
+    rmSync(folder, { recursive: true });
+  }
+}
+
+test('finds a word near the end of a 30,000-character remark, also with text twice as large', async ({
+  page,
+}) => {
+  const filler = (count) => 'これは長さを確かめるための文でございます。'.repeat(count);
+  const speech = `○試験委員\u3000${filler(1400)}ここに目印があります。${filler(100)}`;
+  await withChangedBudget(
+    page,
+    (records) => records.with(150, { ...records[150], speech }),
+    151,
+    async () => {
+      await shown(page, 'find-input').fill('ここに目印');
+      await expect(shown(page, 'hit')).toBeInViewport({ ratio: 1 });
+      expect((await remarkAt(page, BUDGET, 150).textContent()).length).toBeGreaterThan(30_000);
+      await page.addStyleTag({ content: '[role="article"] [dir] { font-size: 32px; line-height: 56px }' });
+      await expect(shown(page, 'hit')).toHaveCSS('font-size', '32px');
+      await expect(shown(page, 'hit')).toBeInViewport({ ratio: 1 });
+    },
+  );
+});
+
+test('jumps back and forth in a meeting of 4,500 remarks', async ({ page }) => {
+  const numbered = ([opening, ...spoken]) =>
+    Array.from({ length: 4500 }, (_, order) => {
+      const record = spoken[order % spoken.length];
+      return order === 0 ? opening : { ...record, speech: `${record.speech}目印${order}番。` };
+    });
+  await withChangedBudget(page, numbered, 2250, async () => {
+    for (const order of fc.sample(fc.noBias(fc.integer({ min: 1, max: 4499 })), { seed: 9, numRuns: 25 })) {
+      await shown(page, 'find-input').fill(`目印${order}番`);
+      await expect(remarkAt(page, BUDGET, order).getByTestId('hit').first()).toBeInViewport();
+    }
+  });
 });

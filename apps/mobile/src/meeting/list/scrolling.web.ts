@@ -8,6 +8,8 @@ export const offsetOf = <Item>(list: FlashListRef<Item>): number => list.getScro
 
 export function moveTo<Item>(list: FlashListRef<Item>, offset: number): void {
   const scroller: HTMLElement = list.getScrollableNode();
+  // When text reflows, the browser's own anchoring would scroll too, and pass for the reader.
+  scroller.style.overflowAnchor = 'none';
   const before = scroller.scrollTop;
   scroller.scrollTop = offset;
   // The browser's own event comes a frame later, and that frame would show no rows.
