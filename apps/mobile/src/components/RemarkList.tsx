@@ -2,7 +2,7 @@ import { createMatcher, type Remark } from '@parliament/minutes';
 import { foldChairCalls, type Row, type Unread } from '@parliament/minutes/following';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { Paging } from '@/hooks/usePaging';
 import { t } from '@/i18n/i18n';
 import { space } from '@/theme/tokens';
@@ -74,7 +74,8 @@ export default function RemarkList({
       maintainVisibleContentPosition={NO_ANCHORING}
       viewabilityConfig={AT_ONCE}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // A browser would blur the header's field on any scroll, even the one that brings it into view.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       onEndReached={() => rows.length > 0 && !paging.failure && paging.loadMore()}
       onEndReachedThreshold={2}
       ListHeaderComponent={header}
