@@ -44,7 +44,6 @@ export default function MeetingList(props: Props): ReactElement {
   const hasLanded = useStore(keeper.viewport, (viewport) => viewport.hasLanded);
   const isHolding = useStore(keeper.viewport, (viewport) => KEEPS_ITS_PLACE && viewport.isHolding);
   const [unfolded, setUnfolded] = useState<Partial<Record<number, readonly number[]>>>({});
-  const [isHidden, setIsHidden] = useState(false);
   useLayoutEffect(() => keeper.hold(spot), [keeper, spot]);
 
   const firstDrawn = hasLanded ? 0 : rowIndexOf(rows, spot.speechOrder);
@@ -72,38 +71,28 @@ export default function MeetingList(props: Props): ReactElement {
     );
   };
 
-  // A browser gives a covered screen no size, and the list would then draw every row to fill it.
-  function onResize(height: number): void {
-    if (height === 0 && hasLanded) keeper.hold(keeper.here());
-    setIsHidden(height === 0 && hasLanded);
-  }
-
   return (
-    <View style={styles.fill} onLayout={({ nativeEvent }) => onResize(nativeEvent.layout.height)}>
-      {!isHidden && (
-        <FlashList
-          ref={attach}
-          testID="meeting-list"
-          tabIndex={0}
-          data={rows}
-          extraData={spot}
-          renderItem={renderRow}
-          keyExtractor={(row) => (isRemark(row) ? row.speechId : `${row.speechOrder}`)}
-          getItemType={(row, index) => (index < firstDrawn ? 'blank' : sizeClassOf(row))}
-          drawDistance={250}
-          maxItemsInRecyclePool={0}
-          maintainVisibleContentPosition={{ disabled: !KEEPS_ITS_PLACE || isHolding }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode={KEEPS_ITS_PLACE ? 'on-drag' : 'none'}
-          onCommitLayoutEffect={keeper.onLayout}
-          onContentSizeChange={keeper.onLayout}
-          onScroll={keeper.onScroll}
-          onScrollBeginDrag={keeper.onDrag}
-          ListFooterComponent={<MeetingEnd isKnown={isLengthKnown} failure={failure} onRetry={onRetry} />}
-        />
-      )}
-    </View>
+    <FlashList
+      ref={attach}
+      testID="meeting-list"
+      tabIndex={0}
+      data={rows}
+      extraData={spot}
+      renderItem={renderRow}
+      keyExtractor={(row) => (isRemark(row) ? row.speechId : `${row.speechOrder}`)}
+      getItemType={(row, index) => (index < firstDrawn ? 'blank' : sizeClassOf(row))}
+      drawDistance={250}
+      maxItemsInRecyclePool={0}
+      maintainVisibleContentPosition={{ disabled: !KEEPS_ITS_PLACE || isHolding }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEEPS_ITS_PLACE ? 'on-drag' : 'none'}
+      onCommitLayoutEffect={keeper.onLayout}
+      onContentSizeChange={keeper.onLayout}
+      onScroll={keeper.onScroll}
+      onScrollBeginDrag={keeper.onDrag}
+      ListFooterComponent={<MeetingEnd isKnown={isLengthKnown} failure={failure} onRetry={onRetry} />}
+    />
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, blank: { height: BLANK_HEIGHT } });
+const styles = StyleSheet.create({ blank: { height: BLANK_HEIGHT } });
