@@ -125,6 +125,9 @@ export function withoutUnread(read: ReadState, followId: string, speechIds: Read
 
 /** A remark is read for every follow that it matches. */
 export function markedRead(read: ReadState, speechIds: ReadonlySet<string>): ReadState {
+  // Most remarks are opened with nothing unread, and then there is nothing to save or redraw.
+  const hasUnread = Object.values(read.follows).some(({ unread }) => Object.keys(unread).length > 0);
+  if (!hasUnread && !isCatchingUp(read)) return read;
   return {
     ...read,
     follows: mapValues(read.follows, (state) => keepingUnread(state, (id) => !speechIds.has(id))),
